@@ -1,0 +1,41 @@
+import { createListenerSet } from './listenerSet.js';
+
+/** The platform actions that `App` takes, without the views. Each call is recorded. */
+export function createFakePlatform({ initialUrl = null } = {}) {
+  const headingListeners = createListenerSet();
+  const urlListeners = createListenerSet();
+  const calls = [];
+  let pickedFile = null;
+
+  function createRecorder(methodName) {
+    return async (argument) => {
+      calls.push({ methodName, argument });
+    };
+  }
+
+  return {
+    pickFile: async () => pickedFile,
+    copyText: createRecorder('copyText'),
+    shareText: createRecorder('shareText'),
+    shareFile: createRecorder('shareFile'),
+    openSettings: createRecorder('openSettings'),
+    openBatterySettings: createRecorder('openBatterySettings'),
+    openDialer: createRecorder('openDialer'),
+    composeSms: createRecorder('composeSms'),
+    vibrate: createRecorder('vibrate'),
+    subscribeToHeading: headingListeners.subscribe,
+    getInitialUrl: async () => initialUrl,
+    subscribeToUrls: urlListeners.subscribe,
+
+    /** Returns the argument of each call to `methodName`, oldest first. */
+    getCalls(methodName) {
+      return calls.filter((call) => call.methodName === methodName).map((call) => call.argument);
+    },
+    /** Sets the result of `pickFile`, which is null (cancelled) until then. */
+    setPickedFile({ name, bytes, sizeBytes = bytes.length, uri = `file:///picked/${name}` }) {
+      pickedFile = { name, sizeBytes, uri, readBytes: async () => bytes };
+    },
+    emitHeading: headingListeners.notify,
+    emitUrl: urlListeners.notify,
+  };
+}
