@@ -5,7 +5,9 @@ export const colors = {
   actionSoft: '#ECEEFF',
   text: '#0B1238',
   secondaryText: '#5D6275',
+  placeholder: '#70758A',
   border: '#E4E6EC',
+  outline: '#CDD1DC',
   controlBorder: '#8A8FA3',
   surface: '#FFFFFF',
   mutedSurface: '#F2F3F6',
@@ -45,6 +47,7 @@ export const typography = {
   title: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 26 },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  smallLabel: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 19 },
   caption: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 18 },
   metadata: { fontFamily: fonts.numeric, fontSize: 13, lineHeight: 19 },
   badge: { fontFamily: fonts.numericBold, fontSize: 12, lineHeight: 16 },
@@ -54,14 +57,20 @@ export const typography = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
-export const radii = { control: 8, card: 12, panel: 16, pill: 999 };
+export const radii = { badge: 5, control: 8, card: 12, panel: 16, pill: 999 };
 
 export const sizes = {
   touchTarget: 48,
-  panelOverlap: 14,
+  headerPadding: 20,
   tabBarHeight: 60,
   sosButton: 72,
   maxContentWidth: 640,
+  /** Headers and the tab bar do not scroll, so their text stops growing at this font scale. */
+  maxChromeFontScale: 1.4,
+};
+
+export const layouts = {
+  readableColumn: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
 };
 
 export const shadows = { floating: { boxShadow: '0 6px 16px rgba(11, 18, 56, 0.22)' } };

@@ -1,0 +1,42 @@
+import { BottomPanel } from './BottomPanel.js';
+import { Button } from './Button.js';
+import { FieldError } from './FieldError.js';
+import { Text } from './Text.js';
+
+/** Asks before an action that cannot be undone. `error` is the message of a failed attempt. */
+export function ConfirmPanel({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isPending = false,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  return (
+    <BottomPanel
+      isVisible={isVisible}
+      title={title}
+      onClose={onCancel}
+      footer={
+        <>
+          <FieldError message={error} />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isPending}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </>
+      }
+    >
+      {message ? <Text color="secondaryText">{message}</Text> : null}
+      {children}
+    </BottomPanel>
+  );
+}
