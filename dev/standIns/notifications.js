@@ -16,7 +16,7 @@ export function createFakeNotifications() {
   }
 
   function remove(collection, id) {
-    store.setState((state) => ({ [collection]: omit(state[collection], [[id]]) }));
+    store.setState((state) => ({ [collection]: omit(state[collection], id) }));
   }
 
   function take(collection, id) {

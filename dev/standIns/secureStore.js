@@ -15,7 +15,7 @@ export function createFakeSecureStore() {
       store.setState(({ valuesByKey }) => ({ valuesByKey: { ...valuesByKey, [key]: value } }));
     },
     async deleteItem(key) {
-      store.setState(({ valuesByKey }) => ({ valuesByKey: omit(valuesByKey, [[key]]) }));
+      store.setState(({ valuesByKey }) => ({ valuesByKey: omit(valuesByKey, key) }));
     },
 
     store,

@@ -1,0 +1,23 @@
+import { ButtonRow } from './ButtonRow.js';
+import { PanelButton } from './PanelButton.js';
+import { PanelText } from './PanelText.js';
+
+export function ChoiceRow({ label, value, options, onChange }) {
+  return (
+    <>
+      <PanelText>{label}</PanelText>
+      <ButtonRow role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <PanelButton
+            key={option.label}
+            role="radio"
+            aria-checked={option.value === value}
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ButtonRow>
+    </>
+  );
+}
