@@ -1,0 +1,15 @@
+import { hasLeftCenter, isUsableFix, pickFix } from '../fixes.js';
+import { getMedianPoint } from '../geo.js';
+
+/** Bounds the state of an overnight break. */
+const MAX_FIX_COUNT = 40;
+
+const INITIAL_STATE = { hasDeparted: false, fixes: [] };
+
+/** Takes a member's positions since their break began. `hasDeparted` stays true once it is set. */
+export function reduceDeparture(state = INITIAL_STATE, position) {
+  if (state.hasDeparted || !isUsableFix(position)) return state;
+
+  const fixes = state.fixes.concat(pickFix(position)).slice(-MAX_FIX_COUNT);
+  return { hasDeparted: hasLeftCenter(fixes, getMedianPoint(fixes)), fixes };
+}

@@ -1,0 +1,92 @@
+import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getEncoding } from 'encoding-sniffer/sniffer';
+import { XMLParser } from 'fast-xml-parser';
+
+import { UserError } from './errors.js';
+import { formatCount } from './format.js';
+
+const MAX_NESTING_DEPTH = 100;
+/** Counts the elements that become objects, which track and route points do not. */
+const MAX_ELEMENT_COUNT = 200_000;
+/** The parser appends text one character at a time, at about 30 bytes of heap each. */
+const MAX_TEXT_LENGTH = 2_000_000;
+const MAX_TRAILER_LENGTH = 4096;
+
+const ROOT_START_PATTERN = /<(?:[\w.-]+:)?gpx[\s/>]/;
+const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>|<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
+
+const NOT_GPX_MESSAGE = 'This is not a GPX file. Export the route as GPX and try again.';
+export const DAMAGED_FILE_MESSAGE = 'This GPX file is damaged. Export or download it again.';
+
+const PARSER_OPTIONS = {
+  ignoreAttributes: false,
+  removeNSPrefix: true,
+  // Keeps a name such as 007 a string.
+  parseTagValue: false,
+  htmlEntities: true,
+  alwaysCreateTextNode: true,
+  jPath: false,
+  isArray: (name, path, isLeaf, isAttribute) => !isAttribute,
+  // These hold nearly all of a file, so they stay text, from which gpxPoints.js reads the points.
+  stopNodes: ['gpx.trk.trkseg', 'gpx.rte'],
+};
+
+function checkTextLengths(xml) {
+  for (let startIndex = 0; startIndex < xml.length;) {
+    const tagIndex = xml.lastIndexOf('<', startIndex + MAX_TEXT_LENGTH);
+    if (xml.length - startIndex <= MAX_TEXT_LENGTH) return;
+    if (tagIndex < startIndex) {
+      const limit = formatCount(MAX_TEXT_LENGTH, 'character');
+      throw new UserError(`This GPX file has a text longer than ${limit}. Export only the route.`);
+    }
+    startIndex = tagIndex + 1;
+  }
+}
+
+/** Returns a tree in which children are arrays, text is `#text` and attributes start with `@_`. */
+export function parseXml(xml) {
+  let elementCount = 0;
+  function checkElement(tagName, path) {
+    elementCount += 1;
+    if (elementCount > MAX_ELEMENT_COUNT) {
+      const limit = formatCount(MAX_ELEMENT_COUNT, 'entry', 'entries');
+      throw new UserError(
+        `This GPX file has over ${limit} besides its route. Export only the route.`,
+      );
+    }
+    if (path.getDepth() > MAX_NESTING_DEPTH) {
+      throw new UserError(`This GPX file is nested more than ${MAX_NESTING_DEPTH} levels deep.`);
+    }
+    return tagName;
+  }
+
+  try {
+    return new XMLParser({ ...PARSER_OPTIONS, updateTag: checkElement }).parse(xml);
+  } catch (error) {
+    throw error instanceof UserError
+      ? error
+      : new UserError(DAMAGED_FILE_MESSAGE, { cause: error });
+  }
+}
+
+/** Returns the `gpx` element of a complete GPX file, or throws a UserError that names the cause. */
+export function parseGpxDocument(bytes) {
+  if (bytes.length === 0) throw new UserError('This file is empty.');
+  const xml = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+
+  const rootIndex = xml.search(ROOT_START_PATTERN);
+  if (rootIndex === -1) throw new UserError(NOT_GPX_MESSAGE);
+  if (xml.slice(0, rootIndex).includes('<!ENTITY')) {
+    throw new UserError('This GPX file defines its own XML entities, which are not supported.');
+  }
+  // The parser accepts unclosed elements, so it would read a truncated file as a shorter route.
+  if (!ROOT_END_PATTERN.test(xml.trimEnd().slice(-MAX_TRAILER_LENGTH))) {
+    throw new UserError('This GPX file is incomplete. Export or download it again.');
+  }
+  checkTextLengths(xml);
+
+  const rootElements = parseXml(xml).gpx ?? [];
+  if (rootElements.length === 0) throw new UserError(NOT_GPX_MESSAGE);
+  if (rootElements.length > 1) throw new UserError(DAMAGED_FILE_MESSAGE);
+  return rootElements[0];
+}
