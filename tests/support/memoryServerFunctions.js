@@ -1,0 +1,109 @@
+// The in-memory counterpart of the trip callables in functions/. It has no rate limits.
+import { randomBytes } from 'node:crypto';
+
+import clamp from 'lodash/clamp.js';
+
+import { createJoinCode, normalizeJoinCode } from '../../functions/contract/joinCode.js';
+import { MAX_MEMBER_COUNT } from '../../functions/contract/limits.js';
+import { REFUSALS } from '../../functions/contract/refusals.js';
+import { RefusedError } from '../../shared/domain/errors.js';
+import { isCurrentMember } from './memoryServerRules.js';
+
+export function createMemoryFunctions({ clock, database }) {
+  function findRecordByCode(joinCode) {
+    return database
+      .listRecords()
+      .find(({ trip }) => trip.joinCode === joinCode && trip.state !== 'ended');
+  }
+
+  function createMemberDocument(member, role) {
+    const status = { joinedAt: clock.now(), leftAt: null, isRemoved: false };
+    return { ...member, ...status, role, breakEndsAt: null, revision: 0 };
+  }
+
+  function createTrip(uid, { tripId, joinCode, settings, member }) {
+    const record = database.getRecord(tripId);
+    if (record) {
+      if (record.members.get(uid)?.role !== 'organizer') {
+        throw new RefusedError(REFUSALS.tripIdTaken);
+      }
+      return { joinCode: record.trip.joinCode };
+    }
+    const assignedCode = findRecordByCode(joinCode) ? createJoinCode(randomBytes) : joinCode;
+    database.createRecord(tripId, {
+      ...settings,
+      state: 'draft',
+      startedAt: null,
+      endedAt: null,
+      groupBreak: null,
+      revision: 0,
+      joinCode: assignedCode,
+      organizerId: member.memberId,
+      sharedUntil: null,
+    });
+    database.updateMember(tripId, uid, createMemberDocument(member, 'organizer'));
+    return { joinCode: assignedCode };
+  }
+
+  function joinTrip(uid, { joinCode, member }) {
+    const record = findRecordByCode(normalizeJoinCode(joinCode));
+    if (!record) throw new RefusedError(REFUSALS.codeNotFound);
+    const stored = record.members.get(uid);
+    const otherMembers = [...record.members.values()].filter(({ id }) => id !== uid);
+    if (stored?.isRemoved) throw new RefusedError(REFUSALS.memberRemoved);
+    if (otherMembers.some(({ memberId }) => memberId === member.memberId)) {
+      throw new RefusedError(REFUSALS.memberIdTaken);
+    }
+    if (otherMembers.filter(isCurrentMember).length >= MAX_MEMBER_COUNT) {
+      throw new RefusedError(REFUSALS.tripFull);
+    }
+    const { trip, route, members } = record;
+    if (!isCurrentMember(stored)) {
+      const revision = stored?.revision ?? 0;
+      database.updateMember(trip.id, uid, {
+        ...createMemberDocument(member, 'teammate'),
+        revision,
+      });
+    }
+    return { tripId: trip.id, trip, members: [...members.values()], route };
+  }
+
+  function leaveTrip(uid, { tripId, leftAt }) {
+    const member = database.getRecord(tripId)?.members.get(uid);
+    if (member?.role === 'organizer') throw new RefusedError(REFUSALS.organizerCannotLeave);
+    if (isCurrentMember(member) && leftAt >= member.joinedAt) {
+      database.updateMember(tripId, uid, { leftAt: clamp(leftAt, member.joinedAt, clock.now()) });
+    }
+    return {};
+  }
+
+  function removeMember(uid, { tripId, memberId }) {
+    const record = database.getRecord(tripId);
+    if (record?.members.get(uid)?.role !== 'organizer') {
+      throw new RefusedError(REFUSALS.notOrganizer);
+    }
+    const member = [...record.members.values()].find((other) => other.memberId === memberId);
+    if (member?.role === 'organizer') throw new RefusedError(REFUSALS.organizerCannotLeave);
+    if (member && !member.isRemoved) {
+      const leftAt = member.leftAt ?? clock.now();
+      database.updateMember(tripId, member.id, { isRemoved: true, leftAt });
+      database.updateTrip(tripId, { joinCode: createJoinCode(randomBytes) });
+    }
+    return { joinCode: record.trip.joinCode };
+  }
+
+  function deleteMyData(uid) {
+    for (const { trip, members } of database.listRecords()) {
+      const member = members.get(uid);
+      if (member?.role === 'organizer' && trip.state !== 'ended') {
+        const revision = trip.revision + 1;
+        database.updateTrip(trip.id, { state: 'ended', endedAt: clock.now(), revision });
+      }
+      if (member) database.deleteMember(trip.id, uid);
+    }
+    database.entitlementsByUid.delete(uid);
+    return {};
+  }
+
+  return { createTrip, joinTrip, leaveTrip, removeMember, deleteMyData };
+}
