@@ -53,11 +53,9 @@ export function formatBearing(bearingDeg) {
   return `${compassPoint} ${Math.round(bearingDeg) % 360}°`;
 }
 
-/** Returns '47.42110° N, 10.98530° E'. A minus sign is easily lost when read aloud. */
+/** Returns '46.67492, 8.00321', which any map app accepts when pasted. */
 export function formatCoordinates({ lat, lon }) {
-  const latText = `${Math.abs(lat).toFixed(5)}° ${lat < 0 ? 'S' : 'N'}`;
-  const lonText = `${Math.abs(lon).toFixed(5)}° ${lon < 0 ? 'W' : 'E'}`;
-  return `${latText}, ${lonText}`;
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }
 
 export function formatTime(timeMs) {
