@@ -1,0 +1,27 @@
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { UserError } from '../domain/errors.js';
+
+const BATTERY_SETTINGS_INTENT = 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS';
+
+export const links = {
+  openSettings: () => Linking.openSettings(),
+  openBatterySettings:
+    Platform.OS === 'android' ? () => Linking.sendIntent(BATTERY_SETTINGS_INTENT) : null,
+
+  async openDialer(number) {
+    try {
+      await Linking.openURL(`tel:${number}`);
+    } catch (error) {
+      throw new UserError('The call was not started', { cause: error });
+    }
+  },
+
+  getInitialUrl: () => Linking.getInitialURL(),
+
+  subscribeToUrls(listener) {
+    const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
+    return () => subscription.remove();
+  },
+};
