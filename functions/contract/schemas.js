@@ -13,6 +13,7 @@ import {
   MAX_TRIP_NAME_LENGTH,
   THRESHOLDS,
 } from './limits.js';
+import { MAX_DATE_MS } from './time.js';
 
 export const ALERT_TYPES = ['sos', 'no_movement', 'route_deviation', 'lost_contact'];
 export const READINESS_KEYS = [
@@ -47,8 +48,6 @@ function createThresholdSchema({ min, max }) {
   );
 }
 
-const MAX_DATE_MS = 8.64e15;
-
 export const uuidSchema = v.pipe(v.string(), v.uuid());
 export const timeSchema = v.pipe(createRangeSchema(0, MAX_DATE_MS), v.integer());
 export const joinCodeSchema = v.pipe(v.string(), v.check(isJoinCode));
@@ -62,6 +61,9 @@ export const profileSchema = v.object({
   displayName: createNameSchema(MAX_DISPLAY_NAME_LENGTH, 'Enter your name'),
   color: v.pipe(v.string(), v.regex(/^#[0-9A-F]{6}$/)),
 });
+
+/** The caller of createTrip or joinTrip. */
+export const newMemberSchema = v.object({ ...profileSchema.entries, memberId: uuidSchema });
 
 /** The fields of the trip form. */
 export const tripSettingsSchema = v.object({
