@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../global/theme.js';
+import { Face } from './Face.js';
+import { LINK_STATUS_TEXTS } from './linkStatusTexts.js';
+import { SummaryAge } from './SummaryAge.js';
+import { WatchText } from './WatchText.js';
+
+function getWarningText({ ownSos, isOnline }, linkStatus) {
+  if (linkStatus !== 'connected') return LINK_STATUS_TEXTS[linkStatus];
+  if (!isOnline) return 'Phone is offline';
+  return ownSos.isAcknowledged ? null : 'Nobody has seen it yet';
+}
+
+/** The wearer's SOS after the phone has taken over its delivery. */
+export function SosFace({ summary, summaryAgeMs, linkStatus }) {
+  const { statusText, isAcknowledged } = summary.ownSos;
+  const warningText = getWarningText(summary, linkStatus);
+
+  return (
+    <Face>
+      <SummaryAge summaryAgeMs={summaryAgeMs} linkStatus={linkStatus} />
+      <WatchText role="heading" variant="label" color="danger">
+        Your SOS is on
+      </WatchText>
+      <WatchText
+        aria-live="assertive"
+        variant="title"
+        color={isAcknowledged ? 'success' : 'text'}
+        numberOfLines={2}
+      >
+        {statusText}
+      </WatchText>
+      {warningText && <WatchText color="warning">{warningText}</WatchText>}
+      <WatchText variant="metadata" color="secondaryText" style={styles.hint}>
+        Cancel on phone
+      </WatchText>
+    </Face>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { marginTop: spacing.xs, marginBottom: spacing.lg },
+});
