@@ -6,6 +6,7 @@ import { createDatabase } from './database.js';
 import { healthConnect } from './healthConnect.js';
 import { healthKit } from './healthKit.js';
 import { createLocation } from './location.js';
+import { createMapFiles } from './mapFiles.js';
 import { network } from './network.js';
 import { createNotifications } from './notifications.js';
 import { random } from './random.js';
@@ -21,6 +22,7 @@ export function createDeviceAdapters() {
     database: createDatabase(),
     exportedFiles,
     location: createLocation(),
+    mapFiles: createMapFiles(),
     network,
     notifications: createNotifications(),
     random,
