@@ -1,1 +1,3 @@
-export const safetyScreens = [];
+import { SosScreen } from '../screens/SosScreen.js';
+
+export const safetyScreens = [{ name: 'Sos', component: SosScreen }];

@@ -1,0 +1,55 @@
+import { useServiceState } from '../../global/servicesContext.js';
+import { getResolutionText } from '../../shared/domain/alertDetails.js';
+import { useCurrentTrip } from '../live/useCurrentTrip.js';
+import { LocationNotices } from '../status/LocationNotices.js';
+import { useIsOffline } from '../status/useIsOffline.js';
+import { useOwnMemberId } from '../team/useOwnMemberId.js';
+import { Notice } from '../ui/Notice.js';
+import { Screen } from '../ui/Screen.js';
+import { Text } from '../ui/Text.js';
+import { HelpDetails } from './HelpDetails.js';
+import { SosHoldBar } from './SosHoldBar.js';
+
+/** The SOS screen while this member has no open SOS. */
+export function SendSosView({ onBack }) {
+  const trip = useCurrentTrip();
+  const isOffline = useIsOffline();
+  const ownMemberId = useOwnMemberId();
+  const previousSos = useServiceState('alerts', (state) =>
+    state.alerts.find(
+      (alert) =>
+        alert.type === 'sos' &&
+        alert.memberId === ownMemberId &&
+        (trip === null || alert.tripId === trip.id),
+    ),
+  );
+
+  return (
+    <Screen
+      tone="danger"
+      title="Need help?"
+      subtitle="Your SOS is off"
+      onBack={onBack}
+      footer={trip && <SosHoldBar />}
+    >
+      {previousSos && (
+        <Notice tone="neutral" title="Your last SOS" message={getResolutionText(previousSos)} />
+      )}
+      <Text>
+        {trip
+          ? 'Hold the red button for 3 seconds to alert your team. It does not call a rescue service.'
+          : 'No trip is under way, so an SOS would reach nobody. Call or text for help.'}
+      </Text>
+      {trip && isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title="No connection"
+          message="An SOS keeps trying until it gets through. A call or a text may work sooner."
+        />
+      )}
+      {trip && <LocationNotices />}
+      <HelpDetails trip={trip} sos={previousSos} />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { usePlatform } from '../../global/platformContext.js';
+import { useServices } from '../../global/servicesContext.js';
+import { useHoldGesture } from '../../global/useHoldGesture.js';
+import { getUserMessage } from '../../shared/domain/errors.js';
+import { useAsyncAction } from '../ui/useAsyncAction.js';
+
+/** The hold gesture of every SOS button. `onComplete` does not wait for the SOS to be sent. */
+export function useSosHold({ onComplete } = {}) {
+  const { alertActions } = useServices();
+  const { vibrate } = usePlatform();
+  const raiseAction = useAsyncAction(() => alertActions.raiseSos());
+
+  const hold = useHoldGesture({
+    actionLabel: 'Send SOS',
+    vibrate,
+    onComplete() {
+      raiseAction.run();
+      onComplete?.();
+    },
+  });
+
+  return {
+    ...hold,
+    errorMessage: raiseAction.error && getUserMessage(raiseAction.error),
+    clearError: raiseAction.clearError,
+  };
+}

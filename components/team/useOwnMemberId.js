@@ -1,0 +1,6 @@
+import { useServiceState } from '../../global/servicesContext.js';
+
+/** Returns undefined before onboarding. */
+export function useOwnMemberId() {
+  return useServiceState('settings', (state) => state.profile?.memberId);
+}

@@ -1,0 +1,83 @@
+import { getAlertTitle, getMemberLabel } from './alerts/alertText.js';
+import { isOpenAlert } from './alerts/alertRecord.js';
+import {
+  formatCoordinates,
+  formatCount,
+  formatDateTime,
+  formatDistance,
+  formatTime,
+} from './format.js';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+const RESOLVED_TITLES = {
+  sos: 'SOS',
+  no_movement: 'No movement',
+  route_deviation: 'Off route',
+  lost_contact: 'Lost contact',
+};
+const RECOVERY_TEXTS = {
+  no_movement: 'Moving again',
+  route_deviation: 'Back on route',
+  lost_contact: 'Back in contact',
+};
+const RESOLUTION_TEXTS = {
+  cancelled: 'Cancelled',
+  member_left: 'Left the trip',
+  trip_ended: 'Trip ended',
+  unmonitored: 'This phone stopped checking',
+};
+
+/** An open alert's heading is in the present tense, so a resolved one only names its type. */
+export function getAlertHeading(alert, { trip, ownMemberId }) {
+  const isOwn = alert.memberId === ownMemberId;
+  const memberLabel = getMemberLabel(trip, alert.memberId);
+  if (isOpenAlert(alert)) return getAlertTitle(alert, { memberLabel, isOwn });
+  return `${RESOLVED_TITLES[alert.type]} · ${isOwn ? 'You' : memberLabel}`;
+}
+
+export function getResolutionText({ type, resolution, resolvedAt }) {
+  const text = resolution === 'recovered' ? RECOVERY_TEXTS[type] : RESOLUTION_TEXTS[resolution];
+  return `${text} at ${formatTime(resolvedAt)}`;
+}
+
+/** Returns null if nobody has acknowledged `alert`. */
+export function getAcknowledgementText(alert, { trip, ownMemberId }) {
+  const names = alert.acknowledgements.map(({ memberId }) =>
+    memberId === ownMemberId ? 'you' : getMemberLabel(trip, memberId),
+  );
+  if (names.length === 0) return null;
+  const text = `Acknowledged by ${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}`;
+  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
+  return unlistedCount > 0 ? `${text} and ${formatCount(unlistedCount, 'other')}` : text;
+}
+
+/** One acknowledgement settles an automatic alert, but every teammate acknowledges an SOS. */
+export function canAcknowledge(alert, ownMemberId) {
+  if (alert.type !== 'sos') return alert.state === 'active';
+  return (
+    isOpenAlert(alert) &&
+    alert.memberId !== ownMemberId &&
+    !alert.acknowledgements.some(({ memberId }) => memberId === ownMemberId)
+  );
+}
+
+export function isOpenSos(alert) {
+  return alert.type === 'sos' && isOpenAlert(alert);
+}
+
+/** Returns the position at which `alert` was raised, or null if there was no fix. */
+export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }) {
+  if ([lat, lon, accuracyM, fixRecordedAt].includes(null)) return null;
+  return { lat, lon, accuracyM, recordedAt: fixRecordedAt };
+}
+
+/** The body of the SMS. It states a time rather than an age, because delivery can take hours. */
+export function createHelpMessage({ memberLabel, position, units }) {
+  if (!position) return `SOS: ${memberLabel} needs help. Position unknown.`;
+  // A degree sign is outside the GSM alphabet and would cut an SMS from 160 to 70 characters.
+  const coordinates = formatCoordinates(position).replaceAll('°', '');
+  const accuracy = formatDistance(position.accuracyM, units);
+  const time = formatDateTime(position.recordedAt);
+  return `SOS: ${memberLabel} needs help. Position ${coordinates} (within ${accuracy}) on ${time}.`;
+}
