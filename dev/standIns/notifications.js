@@ -6,6 +6,7 @@ import { createListenerSet } from './listenerSet.js';
 /** As on a phone, a notification is dropped without an error unless the permission is granted. */
 export function createFakeNotifications() {
   const responseListeners = createListenerSet();
+  const shownListeners = createListenerSet();
   const history = [];
   const store = createStore(() => ({ permission: 'granted', visibleById: {}, scheduledById: {} }));
 
@@ -32,6 +33,7 @@ export function createFakeNotifications() {
     if (store.getState().permission === 'granted') {
       history.push(notification);
       add('visibleById', notification);
+      await shownListeners.notify(notification);
     }
   }
 
@@ -54,6 +56,7 @@ export function createFakeNotifications() {
 
     store,
     history,
+    subscribeToShown: shownListeners.subscribe,
     setPermission: (permission) => store.setState({ permission }),
     getVisible: () => Object.values(store.getState().visibleById),
     getScheduled: () => Object.values(store.getState().scheduledById),

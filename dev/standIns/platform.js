@@ -1,7 +1,7 @@
 import { createListenerSet } from './listenerSet.js';
 
 /** The platform actions that `App` takes, without the views. Each call is recorded. */
-export function createFakePlatform({ initialUrl = null } = {}) {
+export function createFakePlatform({ initialUrl = null, onCall } = {}) {
   const headingListeners = createListenerSet();
   const urlListeners = createListenerSet();
   const calls = [];
@@ -10,12 +10,19 @@ export function createFakePlatform({ initialUrl = null } = {}) {
   function createRecorder(methodName) {
     return async (argument) => {
       calls.push({ methodName, argument });
+      await onCall?.(methodName, argument);
     };
+  }
+
+  /** Returns the argument of each call to `methodName`, oldest first. */
+  function getCalls(methodName) {
+    return calls.filter((call) => call.methodName === methodName).map((call) => call.argument);
   }
 
   return {
     pickFile: async () => pickedFile,
     copyText: createRecorder('copyText'),
+    readClipboardText: async () => getCalls('copyText').at(-1) ?? '',
     shareText: createRecorder('shareText'),
     shareFile: createRecorder('shareFile'),
     openSettings: createRecorder('openSettings'),
@@ -27,10 +34,7 @@ export function createFakePlatform({ initialUrl = null } = {}) {
     getInitialUrl: async () => initialUrl,
     subscribeToUrls: urlListeners.subscribe,
 
-    /** Returns the argument of each call to `methodName`, oldest first. */
-    getCalls(methodName) {
-      return calls.filter((call) => call.methodName === methodName).map((call) => call.argument);
-    },
+    getCalls,
     /** Sets the result of `pickFile`, which is null (cancelled) until then. */
     setPickedFile({ name, bytes, sizeBytes = bytes.length, uri = `file:///picked/${name}` }) {
       pickedFile = { name, sizeBytes, uri, readBytes: async () => bytes };
