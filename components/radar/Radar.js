@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '../../global/theme.js';
+import { Icon } from '../ui/Icon.js';
+import { IconButton } from '../ui/IconButton.js';
+import { Text } from '../ui/Text.js';
+import { RadarPlot } from './RadarPlot.js';
+import { useHeading } from './useHeading.js';
+
+function getOrientationText({ isCompassOn, headingDeg }) {
+  if (headingDeg !== null) return 'Ahead is up';
+  return isCompassOn ? 'North is up\nNo compass' : 'North is up';
+}
+
+/** Shows teammates by distance and bearing from this phone. It needs no tiles and no WebView. */
+export function Radar({ team, selectedMemberId, onSelectMembers, style }) {
+  const [viewport, setViewport] = useState(null);
+  const [isCompassOn, setIsCompassOn] = useState(false);
+  const headingDeg = useHeading(isCompassOn);
+
+  return (
+    <View
+      aria-label="Radar view"
+      onLayout={(event) => setViewport(event.nativeEvent.layout)}
+      style={[styles.radar, style]}
+    >
+      {team.self.position ? (
+        <>
+          {viewport && (
+            <RadarPlot
+              team={team}
+              viewport={viewport}
+              headingDeg={headingDeg ?? 0}
+              selectedMemberId={selectedMemberId}
+              onSelectMembers={onSelectMembers}
+            />
+          )}
+          <Text variant="metadata" allowFontScaling={false} style={styles.orientation}>
+            {getOrientationText({ isCompassOn, headingDeg })}
+          </Text>
+          <IconButton
+            role="switch"
+            aria-checked={isCompassOn}
+            icon={isCompassOn ? 'compass' : 'compass-outline'}
+            label="Turn with the compass"
+            onPress={() => setIsCompassOn(!isCompassOn)}
+            style={[styles.compassButton, isCompassOn && styles.compassOn]}
+          />
+        </>
+      ) : (
+        <View style={styles.empty}>
+          <Icon name="crosshairs-question" size={36} color="secondaryText" />
+          <Text variant="label">Waiting for your position</Text>
+          <Text variant="metadata">The radar measures from where you are.</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  radar: { overflow: 'hidden', backgroundColor: colors.surface },
+  orientation: { position: 'absolute', top: spacing.md, left: spacing.lg },
+  compassButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  compassOn: { backgroundColor: colors.actionSoft },
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
+});

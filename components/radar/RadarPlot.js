@@ -1,0 +1,62 @@
+import { useServiceState } from '../../global/servicesContext.js';
+import { useNow } from '../../global/useNow.js';
+import {
+  clusterRadarTargets,
+  getRingDistancesM,
+  layOutRadarLabels,
+} from '../../shared/domain/radarLayout.js';
+import { getRelativePosition } from '../../shared/domain/teamStatus.js';
+import { getClusterLabel, estimateLabelWidth } from './radarLabels.js';
+import { RadarMarker } from './RadarMarker.js';
+import { RadarRings } from './RadarRings.js';
+
+/** Leaves room outside the outer ring for the north mark and for half a marker. */
+const RING_MARGIN = 26;
+
+export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSelectMembers }) {
+  const units = useServiceState('settings', (state) => state.units);
+  const now = useNow();
+
+  const ownPosition = team.self.position;
+  const targets = team.teammates
+    .filter(({ position }) => position !== null)
+    .map((teammate) => ({
+      ...teammate,
+      ...getRelativePosition({ position: teammate.position, ownPosition, now }),
+    }));
+
+  const center = { x: viewport.width / 2, y: viewport.height / 2 };
+  const radius = Math.max(Math.min(center.x, center.y) - RING_MARGIN, 0);
+  const maxDistanceM = Math.max(0, ...targets.map(({ distanceM }) => distanceM));
+  const ringDistancesM = getRingDistancesM(maxDistanceM, units);
+  const rangeM = ringDistancesM.at(-1);
+
+  const markers = clusterRadarTargets(targets, { radius, rangeM, headingDeg }).map((cluster) => {
+    const label = getClusterLabel(cluster.targets, { rangeM, units, now });
+    return { ...cluster, label, labelWidth: estimateLabelWidth(label) };
+  });
+  const labelBoxes = layOutRadarLabels(markers, viewport);
+
+  return (
+    <>
+      <RadarRings
+        viewport={viewport}
+        radius={radius}
+        ringDistancesM={ringDistancesM}
+        headingDeg={headingDeg}
+        isOwnPositionFresh={team.self.isFresh}
+        units={units}
+      />
+      {markers.map((marker, index) => (
+        <RadarMarker
+          key={marker.targets[0].memberId}
+          marker={marker}
+          labelBox={labelBoxes[index]}
+          center={center}
+          isSelected={marker.targets.some(({ memberId }) => memberId === selectedMemberId)}
+          onPress={() => onSelectMembers(marker.targets.map(({ memberId }) => memberId))}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import sumBy from 'lodash/sumBy.js';
+import truncate from 'lodash/truncate.js';
+
+import { formatAge, formatDistance } from '../../shared/domain/format.js';
+
+const MAX_NAME_LENGTH = 11;
+const NARROW_CHARACTER_WIDTH = 7.5;
+const WIDE_CHARACTER_WIDTH = 14;
+const LABEL_PADDING = 12;
+// CJK characters and emoji start here, and are about twice as wide as Latin letters.
+const FIRST_WIDE_CODE_POINT = 0x2600;
+
+/** Names the most urgent of `targets`, and says what their marker's position alone would hide. */
+export function getClusterLabel([target, ...otherTargets], { rangeM, units, now }) {
+  const name = truncate(target.label, { length: MAX_NAME_LENGTH, omission: '…' });
+  const text = [
+    name,
+    target.status === 'sos' && 'SOS',
+    target.distanceM > rangeM && formatDistance(target.distanceM, units),
+    !target.isFresh && formatAge(now - target.position.recordedAt),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return otherTargets.length > 0 ? `${text} +${otherTargets.length}` : text;
+}
+
+/** React Native cannot measure text before it is laid out, so this errs on the wide side. */
+export function estimateLabelWidth(label) {
+  const getCharacterWidth = (character) =>
+    character.codePointAt(0) < FIRST_WIDE_CODE_POINT
+      ? NARROW_CHARACTER_WIDTH
+      : WIDE_CHARACTER_WIDTH;
+  return sumBy([...label], getCharacterWidth) + LABEL_PADDING;
+}

@@ -1,0 +1,53 @@
+import { useServiceState } from '../../global/servicesContext.js';
+import { useNow } from '../../global/useNow.js';
+import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
+import { AlertCard } from '../alerts/AlertCard.js';
+import { DetailPane } from '../live/DetailPane.js';
+import { Badge } from '../ui/Badge.js';
+import { Notice } from '../ui/Notice.js';
+import { FactGrid } from './FactGrid.js';
+import { MemberAvatar } from './MemberAvatar.js';
+import { listMemberFacts } from './memberFacts.js';
+import { PositionCard } from './PositionCard.js';
+import { RelativePositionRow } from './RelativePositionRow.js';
+import { STATUS_BADGES } from './teamText.js';
+
+/** `focusedAlert` comes first and may be resolved, or concern a member who has since left. */
+export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
+  const units = useServiceState('settings', (state) => state.units);
+  const now = useNow();
+
+  const entry = team.entries.find((candidate) => candidate.memberId === memberId);
+  const isSelf = entry === team.self;
+  const otherAlerts = team.openAlerts.filter(
+    (alert) => alert.memberId === memberId && alert.id !== focusedAlert?.id,
+  );
+
+  return (
+    <DetailPane
+      title={isSelf ? 'You' : getMemberLabel(trip, memberId)}
+      leading={entry && <MemberAvatar {...entry} size={32} />}
+      badge={<Badge {...(entry ? STATUS_BADGES[entry.status] : { label: 'Left the trip' })} />}
+      onClose={onClose}
+    >
+      {focusedAlert && <AlertCard alert={focusedAlert} />}
+      {entry?.position && (
+        <PositionCard position={entry.position}>
+          {!isSelf && <RelativePositionRow position={entry.position} />}
+        </PositionCard>
+      )}
+      {entry?.position === null && (
+        <Notice
+          tone="neutral"
+          icon="map-marker-question"
+          title="No position yet"
+          message="The phone may have no signal, or its location may be off."
+        />
+      )}
+      {entry && <FactGrid facts={listMemberFacts(entry, { self: team.self, units, now })} />}
+      {otherAlerts.map((alert) => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+    </DetailPane>
+  );
+}

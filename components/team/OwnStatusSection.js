@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../global/theme.js';
+import { useNow } from '../../global/useNow.js';
+import { formatAge, formatTime } from '../../shared/domain/format.js';
+import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
+import { Badge } from '../ui/Badge.js';
+import { Card } from '../ui/Card.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Section } from '../ui/Section.js';
+import { MemberAvatar } from './MemberAvatar.js';
+import { STATUS_BADGES } from './teamText.js';
+import { useRouteOutlook } from './useRouteOutlook.js';
+
+export function OwnStatusSection({ trip, team, onSelectMember }) {
+  const now = useNow();
+  const { finishAt, sunsetAt, isFinishAfterSunset } = useRouteOutlook(trip, team);
+  const { self } = team;
+
+  const daylightText = [
+    finishAt !== null && `Finish about ${formatTimeOrDateTime(finishAt, now)}`,
+    sunsetAt !== null && `Sunset ${formatTime(sunsetAt)}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Section title="You" style={styles.section}>
+      <Card>
+        <ListRow
+          leading={<MemberAvatar {...self} />}
+          title="Your position"
+          subtitle={self.position ? `${formatAge(now - self.position.recordedAt)} ago` : 'None yet'}
+          trailing={<Badge {...STATUS_BADGES[self.status]} />}
+          onPress={() => onSelectMember(self.memberId)}
+        />
+        {daylightText !== '' && (
+          <ListRow
+            icon="weather-sunset-down"
+            iconColor={isFinishAfterSunset ? 'warning' : 'secondaryText'}
+            title={daylightText}
+            subtitle={isFinishAfterSunset && 'At your pace so far, you finish after sunset'}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: spacing.lg },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AlertList } from '../components/alerts/AlertList.js';
+import { useCurrentTrip } from '../components/live/useCurrentTrip.js';
+import { NotificationNotice } from '../components/status/NotificationNotice.js';
+import { StorageNotice } from '../components/status/StorageNotice.js';
+import { useIsOffline } from '../components/status/useIsOffline.js';
+import { EmptyState } from '../components/ui/EmptyState.js';
+import { Notice } from '../components/ui/Notice.js';
+import { Screen } from '../components/ui/Screen.js';
+import { useServiceState } from '../global/servicesContext.js';
+import { spacing } from '../global/theme.js';
+
+export function AlertsScreen() {
+  const trip = useCurrentTrip();
+  const alerts = useServiceState('alerts', (state) => state.alerts);
+  const isOffline = useIsOffline();
+
+  return (
+    <Screen title="Alerts" subtitle={trip?.name ?? 'No trip is under way'} isScrollable={false}>
+      <AlertList
+        alerts={alerts}
+        currentTripId={trip?.id}
+        ListHeaderComponent={
+          trip && (
+            <View style={styles.notices}>
+              <StorageNotice />
+              {isOffline && (
+                <Notice
+                  tone="warning"
+                  icon="cloud-off-outline"
+                  title="You have no connection"
+                  message="New alerts and SOS may not reach you, and teammates can look out of contact."
+                />
+              )}
+              <NotificationNotice />
+            </View>
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="bell-outline"
+            title="No alerts"
+            message="During a trip, you are told when someone stops moving, leaves the route, loses contact or sends an SOS."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm },
+});
