@@ -19,6 +19,7 @@ export const colors = {
   dangerSoft: '#FFEBE8',
   onBrand: '#FFFFFF',
   onBrandSecondary: '#DDD5FA',
+  onBrandMuted: '#C9BCF5',
   onBrandFill: 'rgba(255, 255, 255, 0.14)',
   onBrandBorder: 'rgba(255, 255, 255, 0.32)',
   backdrop: 'rgba(11, 18, 56, 0.48)',
@@ -33,6 +34,16 @@ export const tones = {
   info: { color: colors.brand, backgroundColor: colors.brandSoft },
   neutral: { color: colors.secondaryText, backgroundColor: colors.mutedSurface },
 };
+
+/** None resembles a status color, and each has a contrast of 4.5:1 or more with white. */
+export const memberColors = [
+  { name: 'Blue', value: '#3D4FE6' },
+  { name: 'Teal', value: '#0E7490' },
+  { name: 'Purple', value: '#7C3AED' },
+  { name: 'Magenta', value: '#A21C78' },
+  { name: 'Navy', value: '#1E3A8A' },
+  { name: 'Slate', value: '#475569' },
+];
 
 export const fonts = {
   regular: 'Poppins_400Regular',

@@ -9,7 +9,14 @@ import { Text } from './Text.js';
 import { useSideInsets } from './useSideInsets.js';
 
 /** A full-screen modal with a white header, whose `footer` stays above the keyboard. */
-export function FormScreen({ title, onClose, footer, isScrollable = true, scrollRef, children }) {
+export function FormScreen({
+  title,
+  onClose,
+  footer,
+  isScrollable = true,
+  isFullWidth = false,
+  children,
+}) {
   const { top, bottom } = useSafeAreaInsets();
   const sideInsets = useSideInsets();
 
@@ -36,16 +43,15 @@ export function FormScreen({ title, onClose, footer, isScrollable = true, scroll
       </View>
       {isScrollable ? (
         <ScrollView
-          ref={scrollRef}
           contentContainerStyle={[sideInsets, !footer && { paddingBottom: bottom }]}
           keyboardShouldPersistTaps="handled"
         >
-          <View style={[styles.content, layouts.readableColumn]}>{children}</View>
+          <View style={[styles.content, !isFullWidth && layouts.readableColumn]}>{children}</View>
         </ScrollView>
       ) : (
         <View style={[styles.screen, sideInsets]}>{children}</View>
       )}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer isFullWidth={isFullWidth}>{footer}</Footer>}
     </KeyboardAvoidingView>
   );
 }

@@ -13,6 +13,7 @@ import { useTabBarInset } from './useTabBarInset.js';
  *
  * With `isScrollable`, the panel is padded, clears the tab bar and scrolls with `headerContent`.
  * Without it, `children` fill an unpadded panel and apply `useTabBarInset()` themselves.
+ * `isFullWidth` is for content that splits into Columns.
  */
 export function Screen({
   title,
@@ -80,7 +81,7 @@ export function Screen({
           </View>
         </>
       )}
-      {footer && <Footer>{footer}</Footer>}
+      {footer && <Footer isFullWidth={isFullWidth}>{footer}</Footer>}
     </View>
   );
 }

@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { Button } from '../ui/Button.js';
+import { Icon } from '../ui/Icon.js';
+import { ListRow } from '../ui/ListRow.js';
+
+const STATUSES = {
+  done: { label: 'Done', icon: 'check-circle', color: 'success' },
+  warning: { label: 'Needs attention', icon: 'alert', color: 'warning' },
+  problem: { label: 'Problem', icon: 'alert-circle', color: 'danger' },
+  open: { label: 'Not done', icon: 'circle-outline', color: 'controlBorder' },
+};
+
+/** A ListRow whose `status` is a key of STATUSES. `action` is `{ label, onPress }`. */
+export function ReadinessRow({ status, action, ...rowProps }) {
+  const { label, icon, color } = STATUSES[status];
+
+  return (
+    <ListRow
+      leading={
+        <View accessible role="img" aria-label={label}>
+          <Icon name={icon} size={24} color={color} />
+        </View>
+      }
+      titleColor={status === 'problem' ? 'danger' : 'text'}
+      trailing={action && <Button variant="text" {...action} />}
+      {...rowProps}
+    />
+  );
+}

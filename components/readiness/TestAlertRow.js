@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { useServices } from '../../global/servicesContext.js';
+import { getUserMessage } from '../../shared/domain/errors.js';
+import { ListRow } from '../ui/ListRow.js';
+import { useAsyncAction } from '../ui/useAsyncAction.js';
+
+export function TestAlertRow() {
+  const { reminders } = useServices();
+  const [hasSent, setHasSent] = useState(false);
+  const test = useAsyncAction(async () => {
+    await reminders.sendTestAlert();
+    setHasSent(true);
+  });
+
+  const hint = hasSent
+    ? 'Heard nothing? Check the volume and Do Not Disturb.'
+    : 'Hear an alert on this phone only.';
+
+  return (
+    <ListRow
+      aria-live="polite"
+      icon="bell-ring-outline"
+      title="Test alert"
+      subtitle={test.error ? getUserMessage(test.error) : hint}
+      onPress={test.run}
+    />
+  );
+}

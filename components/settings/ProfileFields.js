@@ -1,0 +1,24 @@
+import { TextField } from '../ui/TextField.js';
+import { ColorPicker } from './ColorPicker.js';
+
+/** `form` is the result of `useProfileForm`. */
+export function ProfileFields({ form }) {
+  return (
+    <>
+      <TextField
+        {...form.getFieldProps('displayName')}
+        label="Your name"
+        hint="Your teammates see this name."
+        autoCapitalize="words"
+        autoComplete="given-name"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      <ColorPicker
+        label="Your color on the map"
+        value={form.values.color}
+        onChange={(color) => form.setValue('color', color)}
+      />
+    </>
+  );
+}

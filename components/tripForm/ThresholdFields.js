@@ -1,0 +1,38 @@
+import { useServiceState } from '../../global/servicesContext.js';
+import { Section } from '../ui/Section.js';
+import { TextField } from '../ui/TextField.js';
+import { DEVIATION_UNITS, getThresholdRanges } from './tripFormValues.js';
+
+/** `form` is the result of `useTripForm`. */
+export function ThresholdFields({ form }) {
+  const units = useServiceState('settings', (state) => state.units);
+  const ranges = getThresholdRanges(units);
+  const fields = [
+    { name: 'noMovementMin', label: 'No movement', suffix: 'min', cause: 'Someone stays put' },
+    {
+      name: 'deviationM',
+      label: 'Off route',
+      suffix: DEVIATION_UNITS[units].symbol,
+      cause: 'Someone strays',
+    },
+    { name: 'lostContactMin', label: 'Lost contact', suffix: 'min', cause: 'A phone goes quiet' },
+  ];
+
+  return (
+    <Section title="Alert the team after">
+      {fields.map(({ name, label, suffix, cause }) => (
+        <TextField
+          key={name}
+          {...form.getFieldProps(name)}
+          isInline
+          label={label}
+          hint={`${cause} (${ranges[name].min}–${ranges[name].max}\u00a0${suffix})`}
+          suffix={suffix}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { formatDate, formatDateTime, formatTime } from '../../shared/domain/format.js';
+import { isPastTrip } from '../../shared/domain/trip.js';
+
+const BADGES_BY_STATE = {
+  draft: { label: 'Draft', tone: 'info' },
+  active: { label: 'Active', tone: 'info' },
+  ended: { label: 'Ended', tone: 'neutral' },
+};
+
+export function getTripBadge(trip) {
+  if (trip.isRemoved) return { label: 'Removed', tone: 'neutral' };
+  if (trip.leftAt !== null) return { label: 'Left', tone: 'neutral' };
+  return BADGES_BY_STATE[trip.state];
+}
+
+export function formatTripTime(trip, now) {
+  const { startedAt, plannedStart } = trip;
+  if (isPastTrip(trip)) return formatDate(startedAt ?? plannedStart);
+  if (startedAt === null) return formatDateTime(plannedStart);
+  return `Started ${isSameDay(startedAt, now) ? formatTime(startedAt) : formatDateTime(startedAt)}`;
+}
+
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
