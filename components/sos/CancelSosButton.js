@@ -1,24 +1,23 @@
-import { useState } from 'react';
-
 import { useServices } from '../../global/servicesContext.js';
-import { getUserMessage } from '../../shared/domain/errors.js';
 import { useIsOffline } from '../status/useIsOffline.js';
+import { useConfirmedAction } from '../trips/useConfirmedAction.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmPanel } from '../ui/ConfirmPanel.js';
-import { useAsyncAction } from '../ui/useAsyncAction.js';
 
 export function CancelSosButton({ sosId }) {
   const { alertActions } = useServices();
   const isOffline = useIsOffline();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const cancelAction = useAsyncAction(() => alertActions.cancelSos(sosId));
+  const cancelAction = useConfirmedAction(() => alertActions.cancelSos(sosId));
 
   return (
     <>
-      <Button label="Cancel SOS" variant="dangerOutline" onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Cancel SOS"
+        variant="dangerOutline"
+        onPress={cancelAction.requestConfirmation}
+      />
       <ConfirmPanel
         isDestructive
-        isVisible={isConfirming}
         title="Cancel your SOS?"
         message={
           isOffline
@@ -27,10 +26,7 @@ export function CancelSosButton({ sosId }) {
         }
         confirmLabel="Yes, cancel SOS"
         cancelLabel="Keep SOS on"
-        isPending={cancelAction.isPending}
-        error={cancelAction.error && getUserMessage(cancelAction.error)}
-        onConfirm={cancelAction.run}
-        onCancel={() => setIsConfirming(false)}
+        {...cancelAction.panelProps}
       />
     </>
   );

@@ -6,6 +6,7 @@ import { spacing } from '../../global/theme.js';
 import { createHelpMessage } from '../../shared/domain/alertDetails.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
 import { Button } from '../ui/Button.js';
+import { ButtonRow } from '../ui/ButtonRow.js';
 import { FieldError } from '../ui/FieldError.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
@@ -28,7 +29,7 @@ export function HelpActions({ memberLabel, position, onOpen }) {
 
   return (
     <View style={styles.container}>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           label="Call for help"
           icon="phone"
@@ -43,7 +44,7 @@ export function HelpActions({ memberLabel, position, onOpen }) {
           onPress={smsAction.run}
           style={styles.button}
         />
-      </View>
+      </ButtonRow>
       <FieldError message={callAction.error && getUserMessage(callAction.error)} />
       <FieldError message={smsAction.error && getUserMessage(smsAction.error)} />
     </View>
@@ -52,6 +53,5 @@ export function HelpActions({ memberLabel, position, onOpen }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  button: { paddingHorizontal: spacing.xs },
 });

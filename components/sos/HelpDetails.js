@@ -1,12 +1,12 @@
 import maxBy from 'lodash/maxBy.js';
 
+import { useServiceState } from '../../global/servicesContext.js';
 import { getAlertPosition } from '../../shared/domain/alertDetails.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { Disclaimer } from '../settings/Disclaimer.js';
 import { PositionCard } from '../team/PositionCard.js';
 import { RelativePositionRow } from '../team/RelativePositionRow.js';
 import { useNewestPosition } from '../team/useNewestPosition.js';
-import { useServiceState } from '../../global/servicesContext.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';

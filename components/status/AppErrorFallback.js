@@ -1,3 +1,4 @@
+import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { useCurrentTrip } from '../live/useCurrentTrip.js';
 import { CancelSosButton } from '../sos/CancelSosButton.js';
 import { HelpActions } from '../sos/HelpActions.js';
@@ -6,7 +7,6 @@ import { SosHoldBar } from '../sos/SosHoldBar.js';
 import { useOwnSos } from '../sos/useOwnSos.js';
 import { useNewestPosition } from '../team/useNewestPosition.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
-import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';

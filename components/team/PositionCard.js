@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
-/** `isLarge` puts latitude and longitude on a line each, for reading aloud. */
+/** `isLarge` is for coordinates that are read aloud. `children` are further rows of the card. */
 export function PositionCard({ position, isLarge = false, children }) {
   const { copyText } = usePlatform();
   const units = useServiceState('settings', (state) => state.units);
@@ -33,7 +33,7 @@ export function PositionCard({ position, isLarge = false, children }) {
       <View style={styles.row}>
         <View style={styles.texts}>
           <Text selectable variant={isLarge ? 'largeNumber' : 'number'}>
-            {isLarge ? coordinates.replace(', ', ',\n') : coordinates}
+            {coordinates}
           </Text>
           <Text variant="metadata">
             Within {formatDistance(position.accuracyM, units)} ·{' '}

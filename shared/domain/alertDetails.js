@@ -75,8 +75,7 @@ export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }) {
 /** The body of the SMS. It states a time rather than an age, because delivery can take hours. */
 export function createHelpMessage({ memberLabel, position, units }) {
   if (!position) return `SOS: ${memberLabel} needs help. Position unknown.`;
-  // A degree sign is outside the GSM alphabet and would cut an SMS from 160 to 70 characters.
-  const coordinates = formatCoordinates(position).replaceAll('°', '');
+  const coordinates = formatCoordinates(position);
   const accuracy = formatDistance(position.accuracyM, units);
   const time = formatDateTime(position.recordedAt);
   return `SOS: ${memberLabel} needs help. Position ${coordinates} (within ${accuracy}) on ${time}.`;
