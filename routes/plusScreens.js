@@ -1,1 +1,8 @@
-export const plusScreens = [];
+import { FamilyShareScreen } from '../screens/FamilyShareScreen.js';
+import { PaywallScreen } from '../screens/modals/PaywallScreen.js';
+import { modalOptions } from './modalOptions.js';
+
+export const plusScreens = [
+  { name: 'FamilyShare', component: FamilyShareScreen },
+  { name: 'Paywall', component: PaywallScreen, options: modalOptions },
+];

@@ -18,3 +18,7 @@ export function isShareWindowOpen(trip, now) {
 export function isShareLinkActive(link, trip, now) {
   return link.revokedAt === null && now < getExpiryTime(link) && isShareWindowOpen(trip, now);
 }
+
+export function isTripShared(trip, now) {
+  return trip.sharedUntil !== null && now < trip.sharedUntil && isShareWindowOpen(trip, now);
+}

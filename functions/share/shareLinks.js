@@ -6,11 +6,14 @@ import { createRefusal, defineCallable } from '../callable.js';
 import { getExpiryTime, isEntitlementActive, isShareWindowOpen } from '../contract/expiry.js';
 import { MAX_ACTIVE_SHARE_LINK_COUNT } from '../contract/limits.js';
 import { REFUSALS } from '../contract/refusals.js';
-import { timeSchema, uuidSchema } from '../contract/schemas.js';
+import { uuidSchema } from '../contract/schemas.js';
+import { DAY_MS } from '../contract/time.js';
 import { collections, firestore } from '../firestore.js';
 import { getOrganizedTrip } from '../trips/members.js';
 
 const TOKEN_BYTE_COUNT = 16;
+
+const durationSchema = v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(365 * DAY_MS));
 
 async function listActiveLinks(transaction, tripId, now) {
   const query = collections.shareLinks.where('tripId', '==', tripId).where('revokedAt', '==', null);
@@ -24,9 +27,10 @@ function writeSharedUntil(transaction, tripId, activeLinks) {
   transaction.update(collections.trips.doc(tripId), { sharedUntil });
 }
 
+/** Takes a duration, not an expiry time, so that a wrong phone clock cannot extend a link. */
 export const createShareLink = defineCallable(
-  v.object({ linkId: uuidSchema, tripId: uuidSchema, expiresAt: v.nullable(timeSchema) }),
-  ({ linkId, tripId, expiresAt }, { uid, now }) =>
+  v.object({ linkId: uuidSchema, tripId: uuidSchema, durationMs: v.nullable(durationSchema) }),
+  ({ linkId, tripId, durationMs }, { uid, now }) =>
     firestore.runTransaction(async (transaction) => {
       const trip = (await getOrganizedTrip(transaction, tripId, uid)).data();
       const [linkSnapshot, entitlementSnapshot] = await transaction.getAll(
@@ -45,9 +49,6 @@ export const createShareLink = defineCallable(
       if (!isShareWindowOpen(trip, now)) {
         throw createRefusal(REFUSALS.shareWindowClosed);
       }
-      if (expiresAt !== null && expiresAt <= now) {
-        throw createRefusal(REFUSALS.invalidRequest, `expiresAt ${expiresAt} is in the past`);
-      }
       const activeLinks = await listActiveLinks(transaction, tripId, now);
       if (activeLinks.length >= MAX_ACTIVE_SHARE_LINK_COUNT) {
         throw createRefusal(REFUSALS.tooManyShareLinks);
@@ -60,7 +61,7 @@ export const createShareLink = defineCallable(
         // Hexadecimal, because messaging apps cut a trailing "-" or "_" off a link.
         token: randomBytes(TOKEN_BYTE_COUNT).toString('hex'),
         createdAt: now,
-        expiresAt,
+        expiresAt: durationMs === null ? null : now + durationMs,
         revokedAt: null,
       };
       transaction.set(linkSnapshot.ref, link);

@@ -1,4 +1,4 @@
-import { getExpiryTime } from '../../../functions/contract/expiry.js';
+import { getExpiryTime, isEntitlementActive } from '../../../functions/contract/expiry.js';
 import { DAY_MS } from '../../../functions/contract/time.js';
 
 const OFFLINE_TRUST_MS = 7 * DAY_MS;
@@ -9,9 +9,15 @@ const OFFLINE_TRUST_MS = 7 * DAY_MS;
  */
 export function getEntitlementStatus(entitlement, now) {
   if (!entitlement) {
-    return { isPaid: false, kind: 'none', expiresAt: null, trustedUntil: null };
+    return { isPaid: false, hasLapsed: false, kind: 'none', expiresAt: null, trustedUntil: null };
   }
   const { kind, expiresAt, lastVerifiedAt } = entitlement;
   const trustedUntil = Math.min(lastVerifiedAt + OFFLINE_TRUST_MS, getExpiryTime(entitlement));
-  return { isPaid: now < trustedUntil, kind, expiresAt, trustedUntil };
+  return {
+    isPaid: now < trustedUntil,
+    hasLapsed: !isEntitlementActive(entitlement, now),
+    kind,
+    expiresAt,
+    trustedUntil,
+  };
 }

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServiceState } from '../../global/servicesContext.js';
+import { Notice } from '../ui/Notice.js';
+import { Section } from '../ui/Section.js';
+import { ActiveLinks } from './ActiveLinks.js';
+import { NewLinkForm } from './NewLinkForm.js';
+
+export function TripShareLinks({ trip }) {
+  const navigation = useNavigation();
+  const isPaid = useServiceState('entitlement', (state) => state.isPaid);
+
+  return (
+    <>
+      <Notice
+        icon="eye-outline"
+        message="Anyone with a link sees the trip’s name and each hiker’s name and latest position. They do not see alerts or an SOS. Your teammates see that the trip is shared."
+      />
+      <Section title="New link">
+        {isPaid ? (
+          <NewLinkForm tripId={trip.id} />
+        ) : (
+          <Notice
+            tone="neutral"
+            icon="lock-outline"
+            message="New links need Trailkin Plus. You can always revoke a link."
+            actionLabel="See Trailkin Plus"
+            onAction={() => navigation.navigate('Paywall')}
+          />
+        )}
+      </Section>
+      <Section title="Active links">
+        <ActiveLinks trip={trip} />
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import orderBy from 'lodash/orderBy.js';
+import * as v from 'valibot';
+import { createStore } from 'zustand/vanilla';
+
+import { MAX_ACTIVE_SHARE_LINK_COUNT } from '../../../functions/contract/limits.js';
+import { shareLinkSchema } from '../../../functions/contract/plusSchemas.js';
+import { REFUSALS } from '../../../functions/contract/refusals.js';
+import { UnavailableError, UserError } from '../../domain/errors.js';
+
+const MESSAGES_BY_REASON = {
+  [REFUSALS.notPaid]: 'Creating a link needs Trailkin Plus. If you have it, restore your purchase.',
+  [REFUSALS.notOrganizer]: 'Only the organizer can share this trip.',
+  [REFUSALS.tripNotFound]: 'This trip is not online yet. Try again in a moment.',
+  [REFUSALS.shareWindowClosed]: 'This trip ended more than 24 hours ago.',
+  [REFUSALS.tooManyShareLinks]: `A trip can have ${MAX_ACTIVE_SHARE_LINK_COUNT} active links. Revoke one first.`,
+};
+
+function toUserError(error, offlineMessage) {
+  const message =
+    error instanceof UnavailableError ? offlineMessage : MESSAGES_BY_REASON[error.reason];
+  return message ? new UserError(message, { cause: error }) : error;
+}
+
+/** Nothing here is queued: a link is shown as created or revoked only once the server says so. */
+export function createShareLinkService({ backend, connection, random }) {
+  const store = createStore(() => ({ linksByTripId: {} }));
+  // A request that timed out may have committed, so its retry must use the same link id.
+  const unconfirmedLinkIds = new Map();
+
+  function parseLink(document) {
+    const link = v.parse(shareLinkSchema, document);
+    return { ...link, url: backend.getShareUrl(link.token) };
+  }
+
+  function setLinks(tripId, links) {
+    store.setState(({ linksByTripId }) => ({
+      linksByTripId: { ...linksByTripId, [tripId]: orderBy(links, 'createdAt', 'desc') },
+    }));
+  }
+
+  function getOtherLinks({ id, tripId }) {
+    return (store.getState().linksByTripId[tripId] ?? []).filter((link) => link.id !== id);
+  }
+
+  return {
+    store,
+
+    async loadLinks(tripId) {
+      try {
+        const documents = await connection.request(() => backend.fetchShareLinks(tripId));
+        setLinks(tripId, documents.map(parseLink));
+      } catch (error) {
+        throw toUserError(error, 'Showing your links needs a connection.');
+      }
+    },
+
+    /** With a null `durationMs` the link lasts until 24 hours after the trip ends. */
+    async createLink(tripId, durationMs) {
+      const requestKey = `${tripId}/${durationMs}`;
+      const linkId = unconfirmedLinkIds.get(requestKey) ?? random.createUuid();
+      unconfirmedLinkIds.set(requestKey, linkId);
+      try {
+        const result = await connection.callFunction('createShareLink', {
+          linkId,
+          tripId,
+          durationMs,
+        });
+        unconfirmedLinkIds.delete(requestKey);
+        setLinks(tripId, [parseLink(result.link), ...getOtherLinks(result.link)]);
+      } catch (error) {
+        throw toUserError(error, 'Creating a link needs a connection.');
+      }
+    },
+
+    async revokeLink(link) {
+      try {
+        await connection.callFunction('revokeShareLink', { linkId: link.id });
+        setLinks(link.tripId, getOtherLinks(link));
+      } catch (error) {
+        throw toUserError(error, 'Revoking needs a connection. The link may still be active.');
+      }
+    },
+
+    eraseData() {
+      unconfirmedLinkIds.clear();
+      store.setState(store.getInitialState());
+    },
+  };
+}
