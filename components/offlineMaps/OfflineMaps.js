@@ -1,0 +1,92 @@
+import sumBy from 'lodash/sumBy.js';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlatform } from '../../global/platformContext.js';
+import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { spacing } from '../../global/theme.js';
+import { getUserMessage } from '../../shared/domain/errors.js';
+import { formatBytes, formatCount } from '../../shared/domain/format.js';
+import { Button } from '../ui/Button.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { Notice } from '../ui/Notice.js';
+import { Screen } from '../ui/Screen.js';
+import { useAsyncAction } from '../ui/useAsyncAction.js';
+import { DownloadPanel } from './DownloadPanel.js';
+import { PackageList } from './PackageList.js';
+import { TransferStatus } from './TransferStatus.js';
+import { TripCoverageList } from './TripCoverageList.js';
+
+function getSubtitle(packages) {
+  if (packages.length === 0) return 'Maps that need no signal';
+  return `${formatCount(packages.length, 'map')} · ${formatBytes(sumBy(packages, 'sizeBytes'))}`;
+}
+
+export function OfflineMaps({ onBack }) {
+  const platform = usePlatform();
+  const { mapPackages } = useServices();
+  const packages = useServiceState('mapPackages', (state) => state.packages);
+  const hasTransfer = useServiceState('mapPackages', (state) => state.transfer !== null);
+  const transferError = useServiceState('mapPackages', (state) => state.transferError);
+  const [isDownloadPanelVisible, setIsDownloadPanelVisible] = useState(false);
+  const addition = useAsyncAction((addPackage) => addPackage());
+  const error = addition.error ?? transferError;
+
+  async function importFile() {
+    const pickedFile = await platform.pickFile();
+    if (pickedFile) await mapPackages.importPackage(pickedFile);
+  }
+
+  function startDownload(link) {
+    setIsDownloadPanelVisible(false);
+    addition.run(() => mapPackages.downloadPackage(link));
+  }
+
+  const footer = (
+    <>
+      {error && <Notice tone="danger" message={getUserMessage(error)} />}
+      <View style={styles.actions}>
+        <Button
+          icon="file-import-outline"
+          label="Import file"
+          isDisabled={hasTransfer}
+          onPress={() => addition.run(importFile)}
+          style={styles.action}
+        />
+        <Button
+          variant="secondary"
+          icon="download"
+          label="Download"
+          isDisabled={hasTransfer}
+          onPress={() => setIsDownloadPanelVisible(true)}
+          style={styles.action}
+        />
+      </View>
+    </>
+  );
+
+  return (
+    <Screen title="Offline maps" subtitle={getSubtitle(packages)} onBack={onBack} footer={footer}>
+      <TransferStatus />
+      {packages.length === 0 && !hasTransfer && (
+        <EmptyState
+          icon="map-outline"
+          title="No offline maps yet"
+          message="Add an MBTiles file of your hiking area to see its paths, water and terrain. Raster and vector maps both work."
+        />
+      )}
+      <PackageList />
+      {packages.length > 0 && <TripCoverageList />}
+      <DownloadPanel
+        isVisible={isDownloadPanelVisible}
+        onSubmit={startDownload}
+        onClose={() => setIsDownloadPanelVisible(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.md },
+});

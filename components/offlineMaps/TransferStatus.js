@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { spacing } from '../../global/theme.js';
+import { formatBytes } from '../../shared/domain/format.js';
+import { Button } from '../ui/Button.js';
+import { Card } from '../ui/Card.js';
+import { ProgressBar } from '../ui/ProgressBar.js';
+import { Text } from '../ui/Text.js';
+
+function getProgressText({ isDownload, bytesWritten, totalBytes }) {
+  if (bytesWritten === totalBytes) return 'Checking the map';
+  const total = totalBytes > 0 ? ` of ${formatBytes(totalBytes)}` : '';
+  return `${isDownload ? 'Downloading' : 'Importing'} · ${formatBytes(bytesWritten)}${total}`;
+}
+
+/** The running import or download. Renders nothing when there is none. */
+export function TransferStatus() {
+  const { mapPackages } = useServices();
+  const transfer = useServiceState('mapPackages', (state) => state.transfer);
+  if (!transfer) return null;
+
+  return (
+    <Card isPadded>
+      <View style={styles.header}>
+        <View style={styles.texts}>
+          <Text variant="label" numberOfLines={2}>
+            {transfer.fileName || 'Map package'}
+          </Text>
+          <Text variant="metadata">{getProgressText(transfer)}</Text>
+        </View>
+        <Button variant="text" label="Cancel" onPress={mapPackages.cancelTransfer} />
+      </View>
+      {transfer.totalBytes > 0 && (
+        <ProgressBar label="Map progress" ratio={transfer.bytesWritten / transfer.totalBytes} />
+      )}
+      <Text variant="metadata">Keep Trailkin open until this is done.</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+});

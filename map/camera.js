@@ -1,0 +1,119 @@
+import * as L from 'leaflet';
+
+import { toLatLng } from './mapState.js';
+import { MIN_ZOOM } from './zoomLevels.js';
+
+const WORLD_CENTER = [25, 10];
+const FOCUS_ZOOM = 15;
+const MAX_FIT_ZOOM = 16;
+const MARGIN_PX = 44;
+const BUTTON_COLUMN_PX = 36;
+/** A followed marker that comes this close to an edge moves the map. */
+const EDGE_PX = 24;
+
+function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
+  if (overviewBounds) {
+    const [west, south, east, north] = overviewBounds;
+    return L.latLngBounds([south, west], [north, east]);
+  }
+  const points = (route?.points ?? []).concat((tracks ?? []).flatMap((track) => track.positions));
+  return L.latLngBounds(points.map((point) => toLatLng(point, referenceLon)));
+}
+
+/**
+ * Decides what the map shows. In the modes 'overview' (route and members), 'team' and 'self' it
+ * keeps those members in view. A gesture or a focus selects 'manual', in which updates never move it.
+ */
+export function createCamera(leafletMap) {
+  let mode = 'overview';
+  let state = null;
+  let focusKey = null;
+
+  function getFollowedLatLngs() {
+    return state.locatedMembers
+      .filter((member) => mode !== 'self' || member.isSelf)
+      .map((member) => toLatLng(member.position, state.referenceLon));
+  }
+
+  function fitBounds(bounds, options) {
+    const marginPx = Math.min(MARGIN_PX, leafletMap.getSize().y / 6);
+    leafletMap.fitBounds(bounds, {
+      paddingTopLeft: [marginPx, marginPx],
+      paddingBottomRight: [marginPx + (state.hasButtons ? BUTTON_COLUMN_PX : 0), marginPx * 1.25],
+      maxZoom: MAX_FIT_ZOOM,
+      ...options,
+    });
+  }
+
+  function centerOn(latLng, zoom = Math.max(leafletMap.getZoom() ?? 0, FOCUS_ZOOM)) {
+    leafletMap.setView(latLng, zoom);
+  }
+
+  function fitMode(options) {
+    const bounds = L.latLngBounds(getFollowedLatLngs());
+    if (mode === 'overview') bounds.extend(getOverviewBounds(state));
+
+    if (mode === 'self' && bounds.isValid()) leafletMap.panTo(bounds.getCenter(), options);
+    else if (bounds.isValid()) fitBounds(bounds, options);
+    else if (mode === 'overview') leafletMap.setView(WORLD_CENTER, MIN_ZOOM, options);
+  }
+
+  function isNearEdge(latLng) {
+    const innerBounds = L.bounds(
+      [EDGE_PX, EDGE_PX],
+      leafletMap.getSize().subtract([EDGE_PX, EDGE_PX]),
+    );
+    return !innerBounds.contains(leafletMap.latLngToContainerPoint(latLng));
+  }
+
+  function render(nextState, changedKeys) {
+    const hadLocatedMembers = state?.locatedMembers.length > 0;
+    state = nextState;
+
+    if (state.focus && state.focus.key !== focusKey) {
+      mode = 'manual';
+      centerOn(toLatLng(state.focus, state.referenceLon), state.focus.zoom);
+    }
+    focusKey = state.focus?.key;
+    if (mode === 'manual') return;
+
+    const hasNewContent =
+      ['route', 'tracks', 'overviewBounds'].some((key) => changedKeys.includes(key)) ||
+      (!hadLocatedMembers && state.locatedMembers.length > 0);
+    if (hasNewContent || getFollowedLatLngs().some(isNearEdge)) fitMode({ animate: false });
+  }
+
+  for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
+    leafletMap
+      .getContainer()
+      .addEventListener(eventName, () => (mode = 'manual'), { capture: true, passive: true });
+  }
+  leafletMap.on('resize', () => {
+    if (mode !== 'manual') fitMode({ animate: false });
+  });
+
+  return {
+    inputs: ['route', 'tracks', 'overviewBounds', 'locatedMembers', 'focus'],
+    render,
+
+    zoomBy(levelCount) {
+      mode = 'manual';
+      leafletMap.setZoom(Math.round(leafletMap.getZoom()) + levelCount);
+    },
+
+    fitRoute() {
+      mode = 'manual';
+      fitBounds(getOverviewBounds(state));
+    },
+
+    fitTeam() {
+      mode = 'team';
+      fitMode();
+    },
+
+    centerOnSelf() {
+      mode = 'self';
+      centerOn(getFollowedLatLngs()[0]);
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import * as L from 'leaflet';
+
+import { splitSegments } from '../../shared/domain/routeSegments.js';
+import { toLatLng } from '../mapState.js';
+import { getMetersPerPixel } from '../scale.js';
+
+/** The route line, inside a corridor that reaches `deviationM` to each side of it. */
+export function createRouteLayer(leafletMap) {
+  const addLine = (options) => L.polyline([], { interactive: false, ...options }).addTo(leafletMap);
+  // The corridor is not clipped, because it is visible when its center line is far outside the view.
+  const corridor = addLine({ className: 'route-corridor', noClip: true });
+  const casing = addLine({ className: 'route-casing' });
+  const line = addLine({ className: 'route-line' });
+
+  return {
+    inputs: ['route', 'deviationM', 'viewBounds'],
+    render({ route, deviationM, zoom, referenceLon }, changedKeys) {
+      const metersPerPixel = getMetersPerPixel(leafletMap.getCenter().lat, zoom);
+      corridor.setStyle({ weight: (2 * (deviationM ?? 0)) / metersPerPixel });
+
+      if (changedKeys.includes('route')) {
+        const segments = (route ? splitSegments(route) : []).map((segment) =>
+          segment.map((point) => toLatLng(point, referenceLon)),
+        );
+        [corridor, casing, line].forEach((polyline) => polyline.setLatLngs(segments));
+      }
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { toLatLng } from '../mapState.js';
+import { describeAlert } from './alertPin.js';
+import { layOutBadges } from './labelLayout.js';
+import { describeMember } from './memberMarker.js';
+
+/** Returns the members and the alert pins, those that must not be crowded out first. */
+function getBadges(state) {
+  const members = state.locatedMembers.map((member) => describeMember(member, state));
+  // Only a replay hides later alerts. Live, a teammate's fast clock must not hide their SOS.
+  const pins = state.alerts
+    .filter((alert) => !state.tracks || alert.raisedAt <= state.timeMs)
+    .map((alert) => describeAlert(alert, state));
+  const openPins = pins.filter((pin) => !pin.isHollow);
+  const hasOpenAlert = (member) => openPins.some((pin) => pin.memberId === member.memberId);
+
+  const groups = [
+    openPins.filter((pin) => pin.isOpenSos),
+    members.filter((member) => member.isSelected),
+    members.filter(hasOpenAlert),
+    members.filter((member) => member.isSelf || member.isHollow),
+    members,
+    openPins,
+    pins,
+  ];
+  return [...new Set(groups.flat())];
+}
+
+function getButtonBox(container) {
+  const { offsetLeft, offsetTop, offsetWidth, offsetHeight } =
+    container.querySelector('.map-buttons');
+  return {
+    left: offsetLeft,
+    top: offsetTop,
+    right: offsetLeft + offsetWidth,
+    bottom: offsetTop + offsetHeight,
+  };
+}
+
+/** Member markers and alert pins, laid out together so that none hides another. */
+export function createTeamLayer(leafletMap, { onEvent }) {
+  let entriesByKey = new Map();
+
+  function render(state) {
+    const badges = getBadges(state).map((badge) => {
+      const latLng = toLatLng(badge.point, state.referenceLon);
+      const anchor = leafletMap.latLngToContainerPoint(latLng);
+      return { ...badge, latLng, anchor, previousOffset: entriesByKey.get(badge.key)?.offset };
+    });
+    const size = leafletMap.getSize();
+    const offsets = layOutBadges(badges, {
+      viewBox: { left: 0, top: 0, right: size.x, bottom: size.y },
+      reservedBoxes: [getButtonBox(leafletMap.getContainer())],
+    });
+
+    const previousEntriesByKey = entriesByKey;
+    entriesByKey = new Map();
+    badges.forEach((badge, index) => {
+      const onClick = () => onEvent({ type: 'memberSelected', memberId: badge.memberId });
+      const marker =
+        previousEntriesByKey.get(badge.key)?.marker ??
+        badge.createMarker(leafletMap, { badge, onClick });
+      marker.render({ ...badge, offset: offsets[index] });
+      entriesByKey.set(badge.key, { marker, offset: offsets[index] });
+    });
+    previousEntriesByKey.forEach(({ marker }, key) => {
+      if (!entriesByKey.has(key)) marker.remove();
+    });
+  }
+
+  return {
+    inputs: ['locatedMembers', 'alerts', 'timeMs', 'selectedMemberId', 'viewBounds'],
+    render,
+  };
+}

@@ -1,0 +1,71 @@
+import * as L from 'leaflet';
+
+import { getTrackPositionAt, splitTrackAtGaps } from '../../shared/domain/track.js';
+import { toLatLng } from '../mapState.js';
+
+/** A frame redraws only the chunk that `timeMs` falls in, so its cost is the same on a long trip. */
+const CHUNK_EDGE_COUNT = 200;
+
+/** Consecutive chunks of a segment share one position. */
+function splitIntoChunks(segment) {
+  const chunks = [];
+  for (let index = 0; index < segment.length; index += CHUNK_EDGE_COUNT) {
+    chunks.push(segment.slice(index, index + CHUNK_EDGE_COUNT + 1));
+  }
+  return chunks;
+}
+
+function createTrackLine(group, { positions, referenceLon }) {
+  const toLatLngs = (points) => points.map((point) => toLatLng(point, referenceLon));
+  const addLine = (points) =>
+    L.polyline(toLatLngs(points), { className: 'track-line', interactive: false }).addTo(group);
+  const chunks = splitTrackAtGaps(positions)
+    .flatMap(splitIntoChunks)
+    .map((chunkPositions) => ({ positions: chunkPositions, line: addLine(chunkPositions) }));
+  const partialLine = addLine([]);
+
+  function styleLine(line, color, opacity) {
+    if (line.options.color !== color || line.options.opacity !== opacity) {
+      line.setStyle({ color, opacity });
+    }
+  }
+
+  return function renderTrackLine({ timeMs, color }) {
+    let partialPositions = [];
+    for (const chunk of chunks) {
+      const isComplete = chunk.positions.at(-1).recordedAt <= timeMs;
+      styleLine(chunk.line, color, isComplete ? 1 : 0);
+      if (!isComplete && chunk.positions[0].recordedAt <= timeMs) {
+        partialPositions = [
+          ...chunk.positions.filter((position) => position.recordedAt <= timeMs),
+          getTrackPositionAt(chunk.positions, timeMs),
+        ];
+      }
+    }
+    styleLine(partialLine, color, 1);
+    partialLine.setLatLngs(toLatLngs(partialPositions));
+  };
+}
+
+/** Each member's track up to `timeMs`. Nothing is drawn across a gap. */
+export function createTrackLayer(leafletMap) {
+  const group = L.layerGroup().addTo(leafletMap);
+  let trackLines = [];
+
+  return {
+    inputs: ['tracks', 'referenceLon', 'members', 'timeMs'],
+    render({ tracks, members, timeMs, referenceLon }, changedKeys) {
+      if (changedKeys.includes('tracks') || changedKeys.includes('referenceLon')) {
+        group.clearLayers();
+        trackLines = (tracks ?? []).map(({ memberId, positions }) => ({
+          memberId,
+          render: createTrackLine(group, { positions, referenceLon }),
+        }));
+        leafletMap.getContainer().classList.toggle('has-tracks', tracks !== null);
+      }
+      for (const { memberId, render } of trackLines) {
+        render({ timeMs, color: members.find((member) => member.memberId === memberId)?.color });
+      }
+    },
+  };
+}

@@ -1,0 +1,6 @@
+html,
+body,
+#map {
+  height: 100%;
+  margin: 0;
+}

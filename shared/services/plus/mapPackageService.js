@@ -1,0 +1,223 @@
+import isEqual from 'lodash/isEqual.js';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import {
+  deleteMapPackage,
+  insertMapPackage,
+  listMapPackages,
+} from '../../data/mapPackageRepository.js';
+import { ensureTileIndex, readPackageMetadata } from '../../data/mbtiles.js';
+import { UserError } from '../../domain/errors.js';
+import { createIncompatiblePackageError } from '../../domain/mapPackage.js';
+import {
+  checkFreeSpace,
+  getPackageName,
+  getUrlFileName,
+  parsePackageUrl,
+  toTransferError,
+} from '../../domain/mapPackageTransfer.js';
+import { getRouteRevisionsByTripId, isTripCovered } from './mapCoverage.js';
+
+/**
+ * Imports, downloads and deletes map packages, and hands them to `tiles` while the user is paid.
+ * A package's row is written last, so a file without one is the rest of an interrupted transfer.
+ */
+export function createMapPackageService({
+  storage,
+  mapFiles,
+  random,
+  tiles,
+  entitlement,
+  trips,
+  routes,
+}) {
+  const store = createStore(() => ({
+    packages: [],
+    transfer: null,
+    // Kept here, because a long download can fail after the user has left the screen.
+    transferError: null,
+    isCoveredByTripId: {},
+  }));
+  const runExclusive = pLimit(1);
+  let activeTransfer = null;
+
+  function refreshCoverage() {
+    return runExclusive(async () => {
+      const isCoveredByTripId = {};
+      for (const tripId of Object.keys(getRouteRevisionsByTripId(trips.store.getState()))) {
+        isCoveredByTripId[tripId] = await isTripCovered({ tiles, routes }, tripId).catch(
+          () => false,
+        );
+      }
+      if (!isEqual(isCoveredByTripId, store.getState().isCoveredByTripId)) {
+        store.setState({ isCoveredByTripId });
+      }
+    });
+  }
+
+  async function publishPackages() {
+    await tiles.setPackages(entitlement.store.getState().isPaid ? store.getState().packages : []);
+    await refreshCoverage();
+  }
+
+  async function loadPackages() {
+    store.setState({ packages: await storage.read(listMapPackages) });
+  }
+
+  async function deleteOrphanFiles() {
+    const knownIds = store.getState().packages.map(({ id }) => id);
+    for (const packageId of await mapFiles.listPackageIds()) {
+      if (!knownIds.includes(packageId)) await mapFiles.deletePackage(packageId);
+    }
+  }
+
+  async function inspectFile(packageId) {
+    const sizeBytes = await mapFiles.getPackageSizeBytes(packageId);
+    const database = await mapFiles.openPackage(packageId).catch((error) => {
+      throw createIncompatiblePackageError(error);
+    });
+    try {
+      const metadata = await readPackageMetadata(database);
+      if (sizeBytes < metadata.sizeBytes) throw createIncompatiblePackageError();
+      await ensureTileIndex(database);
+      return metadata;
+    } finally {
+      await database.closeAsync();
+    }
+  }
+
+  /** Aborts `writeFile` as soon as its announced or written size exceeds the free space. */
+  async function writeFileWithinFreeSpace({ packageId, writeFile, controller }) {
+    const freeBytes = await mapFiles.getFreeBytes();
+    checkFreeSpace({ sizeBytes: store.getState().transfer.totalBytes, freeBytes });
+    let freeSpaceError = null;
+
+    function onProgress({ bytesWritten, totalBytes }) {
+      if (controller.signal.aborted) return;
+      store.setState(({ transfer }) => ({ transfer: { ...transfer, bytesWritten, totalBytes } }));
+      try {
+        checkFreeSpace({ sizeBytes: Math.max(bytesWritten, totalBytes), freeBytes });
+      } catch (error) {
+        freeSpaceError = error;
+        controller.abort();
+      }
+    }
+
+    try {
+      await writeFile(packageId, { onProgress, signal: controller.signal });
+    } catch (error) {
+      throw freeSpaceError ?? error;
+    }
+    if (freeSpaceError) throw freeSpaceError;
+  }
+
+  async function runTransfer(transfer) {
+    const { packageId, fileName, url } = transfer;
+    try {
+      await writeFileWithinFreeSpace(transfer);
+      const metadata = await inspectFile(packageId);
+      if (transfer.isCancelled) throw new Error('The transfer was cancelled');
+      const name = getPackageName({ fileName, declaredName: metadata.name });
+      await storage.write((database) =>
+        insertMapPackage(database, { ...metadata, id: packageId, name }),
+      );
+    } catch (error) {
+      await mapFiles.deletePackage(packageId);
+      if (transfer.isCancelled) return;
+      store.setState({ transferError: toTransferError(error, url) });
+      throw store.getState().transferError;
+    }
+    await loadPackages();
+    await publishPackages();
+  }
+
+  /** `totalBytes` is -1 while it is unknown. A cancelled transfer resolves and adds nothing. */
+  async function addPackage({ fileName, url, totalBytes, writeFile }) {
+    if (!entitlement.store.getState().isPaid) {
+      throw new UserError('Offline maps need Trailkin Plus.');
+    }
+    if (activeTransfer) throw new UserError('Wait for the other map to finish, or cancel it.');
+
+    store.setState({
+      transfer: { fileName, isDownload: Boolean(url), bytesWritten: 0, totalBytes },
+      transferError: null,
+    });
+    const controller = new AbortController();
+    activeTransfer = { packageId: random.createUuid(), fileName, url, writeFile, controller };
+    activeTransfer.promise = runTransfer(activeTransfer);
+    try {
+      await activeTransfer.promise;
+    } finally {
+      activeTransfer = null;
+      store.setState({ transfer: null });
+    }
+  }
+
+  async function cancelTransfer() {
+    if (!activeTransfer) return;
+    activeTransfer.isCancelled = true;
+    activeTransfer.controller.abort();
+    await Promise.allSettled([activeTransfer.promise]);
+  }
+
+  return {
+    store,
+    cancelTransfer,
+
+    async start() {
+      await loadPackages();
+      await deleteOrphanFiles();
+      await publishPackages();
+      entitlement.store.subscribe((state, previousState) => {
+        if (state.isPaid !== previousState.isPaid) publishPackages();
+      });
+      trips.store.subscribe((state, previousState) => {
+        const [revisions, previousRevisions] = [state, previousState].map(
+          getRouteRevisionsByTripId,
+        );
+        if (!isEqual(revisions, previousRevisions)) refreshCoverage();
+      });
+    },
+
+    importPackage(pickedFile) {
+      return addPackage({
+        fileName: pickedFile.name,
+        totalBytes: pickedFile.sizeBytes ?? -1,
+        writeFile: (packageId, options) => mapFiles.copyPackage(packageId, pickedFile, options),
+      });
+    },
+
+    async downloadPackage(link) {
+      const url = parsePackageUrl(link);
+      await addPackage({
+        fileName: getUrlFileName(url),
+        url,
+        totalBytes: -1,
+        writeFile: (packageId, options) => mapFiles.downloadPackage(packageId, url.href, options),
+      });
+    },
+
+    /** The file goes first, so that deleting works when the disk is too full to write a row. */
+    async deletePackage(packageId) {
+      store.setState(({ packages }) => ({
+        packages: packages.filter(({ id }) => id !== packageId),
+        transferError: null,
+      }));
+      await publishPackages();
+      try {
+        await mapFiles.deletePackage(packageId);
+        await storage.write((database) => deleteMapPackage(database, packageId));
+      } finally {
+        await loadPackages();
+      }
+    },
+
+    async eraseData() {
+      await cancelTransfer();
+      store.setState({ packages: [], transferError: null });
+      await publishPackages();
+      await deleteOrphanFiles();
+    },
+  };
+}
