@@ -16,7 +16,7 @@ const ALLOWED_IMPORTS = {
   'shared/services': ['shared/domain', 'shared/data'],
   map: ['shared/domain', 'global/theme.js'],
   functions: [],
-  watch: ['shared/domain', 'global', 'components/ui'],
+  watch: ['shared/domain', 'shared/device', 'global', 'components/ui'],
 };
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([layer, allowedPaths]) => ({

@@ -8,6 +8,7 @@ const ES_MODULE_PACKAGES = [
   'get-port',
   'p-limit',
   'p-timeout',
+  'p-wait-for',
   'suncalc',
   'yocto-queue',
 ];
@@ -36,6 +37,7 @@ const nodeProject = {
 };
 
 const reactNativeProject = {
+  transform: { '\\.mbtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: getTransformIgnorePatterns([
     ...ES_MODULE_PACKAGES,
     ...REACT_NATIVE_PACKAGES,
