@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -62,9 +62,16 @@ function waitUntilReady(cli, onOutput) {
 /**
  * Starts the Auth, Firestore and Functions emulators and resolves when they accept requests.
  * `ports` may name `auth`, `firestore` and `functions`; every other port is a free one.
+ * With `dataDirectory`, an absolute path, users and documents persist between runs.
  * `onOutput(line)` receives the CLI's output, and aborting `signal` stops the emulators.
  */
-export async function startEmulators({ host = LOOPBACK_HOST, ports = {}, onOutput, signal } = {}) {
+export async function startEmulators({
+  host = LOOPBACK_HOST,
+  ports = {},
+  dataDirectory,
+  onOutput,
+  signal,
+} = {}) {
   const config = await createConfig(host, ports);
   const { auth, firestore, functions, hub } = config.emulators;
   // Paths in the file are relative to it and may not leave its directory.
@@ -72,6 +79,9 @@ export async function startEmulators({ host = LOOPBACK_HOST, ports = {}, onOutpu
   await writeFile(configPath, JSON.stringify(config));
   // The CLI's logs and hub locator have fixed names, so concurrent runs need separate directories.
   const runDirectory = await mkdtemp(path.join(tmpdir(), 'trailkin-'));
+  if (dataDirectory) {
+    await mkdir(dataDirectory, { recursive: true });
+  }
 
   const cli = spawn(
     'firebase',
@@ -82,6 +92,7 @@ export async function startEmulators({ host = LOOPBACK_HOST, ports = {}, onOutpu
       PROJECT_ID,
       '--config',
       configPath,
+      ...(dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : []),
     ],
     {
       cwd: runDirectory,

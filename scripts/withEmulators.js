@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
+import { createInterruptSignal } from './createInterruptSignal.js';
 import { startEmulators } from './startEmulators.js';
 
 const [command, ...commandArguments] = process.argv.slice(2);
@@ -10,17 +11,13 @@ if (!command) {
   process.exit(2);
 }
 
-const interruption = new AbortController();
-for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-  process.on(signalName, () => interruption.abort());
-}
-
-const emulators = await startEmulators({ signal: interruption.signal });
+const signal = createInterruptSignal();
+const emulators = await startEmulators({ signal });
 try {
   const child = spawn(command, commandArguments, {
     env: { ...process.env, ...emulators.environment, EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: 'inherit',
-    signal: interruption.signal,
+    signal,
   });
   const [exitCode] = await once(child, 'exit');
   process.exitCode = exitCode ?? 1;
