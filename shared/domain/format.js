@@ -84,11 +84,11 @@ export function formatBytes(sizeBytes) {
   return `${Number((sizeBytes / 1024 ** unitIndex).toFixed(1))} ${BYTE_UNITS[unitIndex]}`;
 }
 
-/** Returns 'AK' for 'Ana Kovač', 'AN' for 'Ana' and 'A2' for 'Ana (2)'. */
+/** Returns 'AK' for 'Ana Kovač', 'A' for 'Ana' and 'A2' for 'Ana (2)'. */
 export function getInitials(name) {
   const words = name.normalize().match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [name.trim()];
   // Destructuring iterates by code point, so it does not split a surrogate pair.
-  const [firstCharacter = '?', secondCharacter = ''] = words[0];
-  const [lastInitial] = words[words.length - 1];
-  return (firstCharacter + (words.length > 1 ? lastInitial : secondCharacter)).toUpperCase();
+  const [firstInitial = '?'] = words[0];
+  const [lastInitial = ''] = words.length > 1 ? words[words.length - 1] : '';
+  return (firstInitial + lastInitial).toUpperCase();
 }

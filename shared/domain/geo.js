@@ -1,6 +1,8 @@
 // Geometry on the WGS 84 ellipsoid. A point is { lat, lon } in degrees.
 import CheapRuler from 'cheap-ruler';
 
+import { getMedian } from './median.js';
+
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 const EQUATORIAL_RADIUS_M = 6_378_137;
@@ -76,12 +78,6 @@ export function getPathLengthM(points) {
     lengthM += getDistanceM(points[index - 1], points[index]);
   }
   return lengthM;
-}
-
-function getMedian(values) {
-  const sortedValues = new Float64Array(values).sort();
-  const middleIndex = (sortedValues.length - 1) / 2;
-  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
 /** Returns the median latitude and the median longitude of one or more points. */

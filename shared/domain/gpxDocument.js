@@ -32,9 +32,9 @@ const PARSER_OPTIONS = {
 };
 
 function checkTextLengths(xml) {
-  for (let startIndex = 0; startIndex < xml.length;) {
+  let startIndex = 0;
+  while (xml.length - startIndex > MAX_TEXT_LENGTH) {
     const tagIndex = xml.lastIndexOf('<', startIndex + MAX_TEXT_LENGTH);
-    if (xml.length - startIndex <= MAX_TEXT_LENGTH) return;
     if (tagIndex < startIndex) {
       const limit = formatCount(MAX_TEXT_LENGTH, 'character');
       throw new UserError(`This GPX file has a text longer than ${limit}. Export only the route.`);
@@ -57,6 +57,8 @@ export function parseXml(xml) {
     if (path.getDepth() > MAX_NESTING_DEPTH) {
       throw new UserError(`This GPX file is nested more than ${MAX_NESTING_DEPTH} levels deep.`);
     }
+    // After a missing end tag, the parser nests the following tracks, where they would be lost.
+    if (tagName === 'trk' && path.getDepth() !== 2) throw new UserError(DAMAGED_FILE_MESSAGE);
     return tagName;
   }
 

@@ -6,9 +6,9 @@ const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 
 const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?-->|<!\[CDATA\[([^]*?)\]\]>/g;
-/** Captures either the attributes of a point or the text of an elevation. */
+/** Captures either what follows a point's tag name, up to the next tag, or the text of an elevation. */
 const POINT_OR_ELEVATION_PATTERN =
-  /<(?:[\w.-]+:)?(?:(?:trkpt|rtept|rpt)([\s/][^<>]*>?|>)|ele(?:\s[^<>]*)?>([^<]*))/g;
+  /<(?:[\w.-]+:)?(?:(?:trkpt|rtept|rpt)([\s/>][^<]*)|ele(?:\s[^<>]*)?>([^<]*))/g;
 const LAT_PATTERN = /[\s:]lat\s*=\s*["']?([^"']*)/;
 const LON_PATTERN = /[\s:]lon\s*=\s*["']?([^"']*)/;
 
@@ -53,7 +53,7 @@ export function readPoints(xml) {
   for (const match of content.matchAll(POINT_OR_ELEVATION_PATTERN)) {
     const attributes = match[1];
     if (attributes !== undefined) {
-      if (!attributes.endsWith('>')) throw new UserError(DAMAGED_FILE_MESSAGE);
+      if (!attributes.includes('>')) throw new UserError(DAMAGED_FILE_MESSAGE);
       point = parsePoint(LAT_PATTERN.exec(attributes)?.[1], LON_PATTERN.exec(attributes)?.[1]);
       if (point) points.push(point);
     } else if (point) {

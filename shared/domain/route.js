@@ -9,7 +9,7 @@ import { UserError } from './errors.js';
 import { formatCount } from './format.js';
 import { getPathLengthM, wrapLongitude } from './geo.js';
 import { parseGpx } from './gpx.js';
-import { fillElevations, getAscentM } from './routeElevation.js';
+import { fillElevations, getAscentM, removeElevationSpikes } from './routeElevation.js';
 import { flattenSegments, splitSegments } from './routeSegments.js';
 import { simplifySegments } from './routeSimplification.js';
 
@@ -33,7 +33,7 @@ export function importGpxRoute(bytes) {
     const limit = formatCount(MAX_ROUTE_SEGMENT_COUNT, 'section');
     throw new UserError(`This route has too many separate sections. The limit is ${limit}.`);
   }
-  const segments = fillElevations(splitSegments(gpx));
+  const segments = fillElevations(splitSegments(gpx)).map(removeElevationSpikes);
   return {
     name: truncateLabel(gpx.name ?? 'Imported route'),
     ...flattenSegments(simplifySegments(segments)),

@@ -1,0 +1,46 @@
+import { getGroupSpread, getLeadM } from './groupSpread.js';
+
+function createMember(memberId, progressM, { isOnRoute = true, isStale = false } = {}) {
+  return { memberId, progress: { progressM, isOnRoute }, isStale };
+}
+
+test('the spread is the distance along the route from first to last', () => {
+  const members = [createMember('ana', 2500), createMember('ben', 3000), createMember('cy', 1000)];
+
+  expect(getGroupSpread(members)).toEqual({
+    firstMemberId: 'ben',
+    lastMemberId: 'cy',
+    spreadM: 2000,
+    uncertainCount: 0,
+  });
+});
+
+test.each([
+  ['a stale', { isStale: true }],
+  ['an off-route', { isOnRoute: false }],
+])('%s member counts where last seen and is uncertain', (_, overrides) => {
+  const members = [createMember('ana', 3000), createMember('ben', 1000, overrides)];
+
+  expect(getGroupSpread(members)).toMatchObject({ spreadM: 2000, uncertainCount: 1 });
+});
+
+test('there is no spread while only one member has progress', () => {
+  const members = [createMember('ana', 3000), { memberId: 'ben', progress: null, isStale: false }];
+
+  expect(getGroupSpread(members)).toBeNull();
+});
+
+test('the lead of a teammate who is behind is negative', () => {
+  const leadM = getLeadM({ progressM: 700, isOnRoute: true }, { progressM: 1000, isOnRoute: true });
+
+  expect(leadM).toBe(-300);
+});
+
+test('the lead of a teammate who is off the route is unknown', () => {
+  const leadM = getLeadM(
+    { progressM: 700, isOnRoute: false },
+    { progressM: 1000, isOnRoute: true },
+  );
+
+  expect(leadM).toBeNull();
+});
