@@ -1,12 +1,15 @@
 import differenceBy from 'lodash/differenceBy.js';
 import { createStore } from 'zustand/vanilla';
 
-import { SECOND_MS } from '../functions/contract/time.js';
+import { DAY_MS, SECOND_MS } from '../functions/contract/time.js';
 import { parseWatchResponse } from '../shared/domain/watchProtocol.js';
 
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const RESPONSE_TIMEOUT_MS = 8 * SECOND_MS;
 const PENDING_SOS_KEY = 'pendingSos';
+// Without a limit, opening the app on a later trip would raise an SOS from an earlier one.
+const MAX_PENDING_SOS_AGE_MS = DAY_MS;
+const EXPIRED_SOS_MESSAGE = 'Your phone did not confirm it within a day.';
 
 function listVibratingAlerts(summary) {
   return summary?.alerts.filter((alert) => alert.shouldVibrate) ?? [];
@@ -32,14 +35,20 @@ export function createPhoneClient({ link, clock, appState, secureStore, random, 
   }));
   let cancelPolling = null;
 
-  function sendRequest() {
-    const now = clock.now();
+  function updateTime(now) {
     const { pendingSos, updatedAt } = store.getState();
     // After the clock is set back, the age of the summary is unknown.
     if (now < updatedAt) store.setState({ summary: null, updatedAt: null, pollingStartedAt: now });
+    if (pendingSos && now - pendingSos.heldAt > MAX_PENDING_SOS_AGE_MS) {
+      applySosResult({ id: pendingSos.id, refusalMessage: EXPIRED_SOS_MESSAGE });
+    }
     store.setState({ now });
-    const sos = pendingSos && { id: pendingSos.id, ageMs: now - pendingSos.heldAt };
-    return link.send(JSON.stringify({ requestedAt: now, sos }));
+  }
+
+  function sendRequest() {
+    updateTime(clock.now());
+    const { now, pendingSos } = store.getState();
+    return link.send(JSON.stringify({ requestedAt: now, sosId: pendingSos?.id ?? null }));
   }
 
   function setIsPolling(isPolling) {

@@ -6,6 +6,7 @@ import { timeSchema, uuidSchema } from '../../functions/contract/schemas.js';
 
 const summarySchema = v.object({
   tripName: v.string(),
+  hasTripEnded: v.boolean(),
   isOnline: v.boolean(),
   hasOwnPosition: v.boolean(),
   nearestTeammate: v.nullable(
@@ -26,8 +27,8 @@ const summarySchema = v.object({
 
 const requestSchema = v.object({
   requestedAt: timeSchema,
-  /** Repeated in every request until a response has the result for `id`. */
-  sos: v.nullable(v.object({ id: uuidSchema, ageMs: v.number() })),
+  /** Repeated in every request until a response has its result. */
+  sosId: v.nullable(uuidSchema),
 });
 
 const responseSchema = v.object({

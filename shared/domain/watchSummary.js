@@ -1,11 +1,9 @@
 import sortBy from 'lodash/sortBy.js';
 
-import { isOpenAlert } from './alerts/alertRecord.js';
 import { getAlertTitle, getMemberLabel, getSosStatusText } from './alerts/alertText.js';
-import { getBreakEndsAt } from './breaks.js';
 import { formatBearing, formatDistance } from './format.js';
 import { getBearingDeg, getDistanceM } from './geo.js';
-import { findMember, getCurrentMembers, isStale } from './trip.js';
+import { getCurrentMembers, isStale } from './trip.js';
 
 /** A stale position counts only when no teammate has a fresh one. */
 function findNearestTeammate({ trip, ownMemberId, newestByMemberId, units, now }) {
@@ -29,43 +27,37 @@ function findNearestTeammate({ trip, ownMemberId, newestByMemberId, units, now }
   };
 }
 
-function isSilencedByBreak(alert, { trip, newestByMemberId, alerts, now }) {
-  const member = findMember(trip, alert.memberId);
-  if (alert.type !== 'no_movement' || !member) return false;
-  const position = newestByMemberId[alert.memberId];
-  return getBreakEndsAt({ trip, member, position, alerts, now }) !== null;
-}
-
-function summarizeAlert(alert, phoneState) {
-  const isOwn = alert.memberId === phoneState.ownMemberId;
+function summarizeAlert(alert, { trip, ownMemberId, isAnnounced }) {
+  const isOwn = alert.memberId === ownMemberId;
   const isSos = alert.type === 'sos';
-  const memberLabel = getMemberLabel(phoneState.trip, alert.memberId);
+  const memberLabel = getMemberLabel(trip, alert.memberId);
   return {
     id: alert.id,
     title: getAlertTitle(alert, { memberLabel, isOwn }),
     isSos,
-    shouldVibrate:
-      alert.state === 'active' && !(isSos && isOwn) && !isSilencedByBreak(alert, phoneState),
+    shouldVibrate: alert.state === 'active' && !(isSos && isOwn) && isAnnounced(alert.id),
   };
 }
 
-/** `phoneState` is { trip, ownMemberId, newestByMemberId, alerts, isOnline, units, now }. */
+/**
+ * `phoneState` is { trip, ownMemberId, newestByMemberId, openAlerts, isAnnounced, isOnline, units,
+ * now }. `isAnnounced(alertId)` is false for an alert that the phone has muted or grouped.
+ */
 export function createWatchSummary(phoneState) {
-  const { trip, ownMemberId, newestByMemberId, alerts, isOnline } = phoneState;
-  const openAlerts = sortBy(
-    alerts.filter((alert) => alert.tripId === trip.id && isOpenAlert(alert)),
+  const { trip, ownMemberId, newestByMemberId, openAlerts, isOnline } = phoneState;
+  const alerts = sortBy(
+    openAlerts.filter(({ tripId }) => tripId === trip.id),
     [({ type }) => type !== 'sos', ({ state }) => state !== 'active', ({ raisedAt }) => -raisedAt],
   );
-  const ownSos = openAlerts.find(
-    ({ type, memberId }) => type === 'sos' && memberId === ownMemberId,
-  );
+  const ownSos = alerts.find(({ type, memberId }) => type === 'sos' && memberId === ownMemberId);
 
   return {
     tripName: trip.name,
+    hasTripEnded: trip.state === 'ended',
     isOnline,
     hasOwnPosition: Boolean(newestByMemberId[ownMemberId]),
     nearestTeammate: findNearestTeammate(phoneState),
-    alerts: openAlerts.map((alert) => summarizeAlert(alert, phoneState)),
+    alerts: alerts.map((alert) => summarizeAlert(alert, phoneState)),
     ownSos: ownSos
       ? { statusText: getSosStatusText(ownSos, trip), isAcknowledged: ownSos.state !== 'active' }
       : null,

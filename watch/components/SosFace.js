@@ -6,10 +6,11 @@ import { LINK_STATUS_TEXTS } from './linkStatusTexts.js';
 import { SummaryAge } from './SummaryAge.js';
 import { WatchText } from './WatchText.js';
 
-function getWarningText({ ownSos, isOnline }, linkStatus) {
+function getWarningText({ ownSos, isOnline, hasTripEnded }, linkStatus) {
   if (linkStatus !== 'connected') return LINK_STATUS_TEXTS[linkStatus];
   if (!isOnline) return 'Phone is offline';
-  return ownSos.isAcknowledged ? null : 'Nobody has seen it yet';
+  if (ownSos.isAcknowledged) return null;
+  return hasTripEnded ? 'Trip ended. The team may not be listening.' : 'Nobody has seen it yet';
 }
 
 /** The wearer's SOS after the phone has taken over its delivery. */
