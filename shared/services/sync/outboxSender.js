@@ -1,0 +1,134 @@
+import chunk from 'lodash/chunk.js';
+
+import { MAX_BATCH_SIZE } from '../../../functions/contract/limits.js';
+import { REFUSALS } from '../../../functions/contract/refusals.js';
+import { listDueRows, PRIORITIES } from '../../data/outboxRepository.js';
+import { RefusedError } from '../../domain/errors.js';
+import { getLaterState, mergeJoinCode } from '../../domain/tripMerge.js';
+import { coalesceTask } from '../tasks.js';
+import { EVERY_TICK_MS } from '../tick.js';
+
+const CALLABLE_KINDS = ['createTrip', 'leaveTrip'];
+
+/** What the server's confirmation of a row changes in the local trip. */
+const CONFIRMATIONS = {
+  createTrip: ({ trip, result }) => mergeJoinCode(trip, result.joinCode),
+  leaveTrip: ({ trip }) => ({ isLeaveConfirmed: trip.leftAt !== null }),
+  trip: ({ trip, row }) => ({ serverState: getLaterState(trip.serverState, row.data.state) }),
+};
+
+/** Sends all rows but SOS: trip and member changes, then the newest position, then the backlog. */
+export function createOutboxSender({
+  storage,
+  outbox,
+  backend,
+  connection,
+  trips,
+  receiver,
+  clock,
+}) {
+  let newestSentSequence = 0;
+
+  function requestRows(rows) {
+    const [{ kind, data }] = rows;
+    if (CALLABLE_KINDS.includes(kind)) return connection.callFunction(kind, data);
+    return connection.request(() => backend.commitWrites(rows));
+  }
+
+  async function confirmRows(rows, result) {
+    const [row] = rows;
+    const getChanges = CONFIRMATIONS[row.kind];
+    if (getChanges) await trips.updateTrip(row.tripId, (trip) => getChanges({ trip, row, result }));
+    await outbox.removeRows(rows);
+  }
+
+  /** A batch that is refused, or too slow for a link that works, is split until one row is left. */
+  async function handleFailure(rows, error) {
+    const [row] = rows;
+    const hasNothingToLeave = row.kind === 'leaveTrip' && error.reason === REFUSALS.tripNotFound;
+    if (hasNothingToLeave) return confirmRows(rows);
+    const isLinkWorking = error instanceof RefusedError || (await connection.pingServer());
+    if (!isLinkWorking) throw error;
+    if (rows.length > 1) {
+      for (const half of chunk(rows, Math.ceil(rows.length / 2))) await sendRows(half);
+    } else if (row.sequence !== undefined) {
+      await outbox.postponeRow(row);
+    }
+  }
+
+  async function sendRows(rows) {
+    const sentAt = clock.now();
+    let result;
+    try {
+      result = await requestRows(rows);
+    } catch (error) {
+      return handleFailure(rows, error);
+    }
+    if (rows[0].kind === 'position') receiver.expectSnapshot(rows[0].tripId, sentAt);
+    return confirmRows(rows, result);
+  }
+
+  /** The server refuses positions until it knows that the trip has started. */
+  function getHeldTripIds() {
+    return trips
+      .listTrips()
+      .filter((trip) => trip.serverState === null || trip.serverState === 'draft')
+      .map((trip) => trip.id);
+  }
+
+  async function selectNextRows(database, { startedAt }) {
+    const dueTimes = { dueAt: startedAt, now: clock.now() };
+    const changes = await listDueRows(database, {
+      ...dueTimes,
+      priority: PRIORITIES.change,
+      limit: 1,
+    });
+    if (changes.length > 0) return changes;
+
+    const query = { ...dueTimes, priority: PRIORITIES.position, heldTripIds: getHeldTripIds() };
+    const [newest] = await listDueRows(database, { ...query, limit: 1, isNewestFirst: true });
+    if (!newest) return [];
+    if (newest.sequence > newestSentSequence) return [newest];
+    return listDueRows(database, { ...query, limit: MAX_BATCH_SIZE });
+  }
+
+  async function sendMemoryRows() {
+    const rows = outbox.listMemoryRows().filter((row) => row.priority !== PRIORITIES.sos);
+    for (const row of rows.reverse()) await sendRows([row]);
+  }
+
+  // A row postponed during a flush waits for the next, so slow failures cannot starve other rows.
+  async function sendStoredRows() {
+    const startedAt = clock.now();
+    for (;;) {
+      const rows = await storage.read((database) => selectNextRows(database, { startedAt }));
+      if (rows.length === 0) return;
+      await sendRows(rows);
+      if (rows[0].kind === 'position') {
+        newestSentSequence = Math.max(newestSentSequence, rows.at(-1).sequence);
+      }
+    }
+  }
+
+  const flushOutbox = coalesceTask(async () => {
+    await outbox.refreshPendingCount();
+    if (outbox.store.getState().pendingCount === 0) return;
+    if (!(await connection.checkOnline(EVERY_TICK_MS))) return;
+    await sendMemoryRows();
+    await sendStoredRows();
+  });
+
+  function subscribe() {
+    return [
+      outbox.store.subscribe((state, previous) => {
+        if (state.enqueueCount !== previous.enqueueCount) flushOutbox();
+      }),
+      connection.store.subscribe(() => {
+        if (connection.isOnline()) flushOutbox();
+      }),
+      trips.store.subscribe(flushOutbox),
+    ];
+  }
+
+  return { subscribe, runTick: flushOutbox };
+}

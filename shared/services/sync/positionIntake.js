@@ -1,0 +1,58 @@
+import uniqBy from 'lodash/uniqBy.js';
+import pLimit from 'p-limit';
+
+import { positionSchema } from '../../../functions/contract/schemas.js';
+import { deleteOutdatedCheckpoints } from '../../data/checkpointRepository.js';
+import { savePositionCursor } from '../../data/cursorRepository.js';
+import { createPositionRow } from '../../data/outboxRows.js';
+import { findStoredPositionIds, insertPositions } from '../../data/positionRepository.js';
+import { addEnvelope, parseDocuments } from '../../domain/documents.js';
+
+const positionDocumentSchema = addEnvelope(positionSchema);
+
+/** The one entry for own and received positions: validate, deduplicate, store, evaluate. */
+export function createPositionIntake({ storage, outbox, trips, positions, alertMonitor, clock }) {
+  const runExclusive = pLimit(1);
+
+  function parsePositions({ tripId, documents, path }) {
+    const now = clock.now();
+    return parseDocuments(positionDocumentSchema, documents)
+      .map(({ receivedAt = now, ...document }) => ({
+        ...document,
+        tripId,
+        path,
+        // A sender's wrong clock must neither freeze their marker nor hide lost contact.
+        recordedAt: Math.min(document.recordedAt, receivedAt, now),
+      }))
+      .sort((first, second) => first.recordedAt - second.recordedAt);
+  }
+
+  async function dropStoredPositions(candidates) {
+    const ids = candidates.map((position) => position.id);
+    const storedIds = await storage.read((database) => findStoredPositionIds(database, ids));
+    return uniqBy(candidates, 'id').filter((position) => !storedIds.has(position.id));
+  }
+
+  async function storePositions({ tripId, documents, path, cursor, isOwn = false }) {
+    if (documents.length === 0 || !trips.getTrip(tripId)) return;
+    const newPositions = await dropStoredPositions(parsePositions({ tripId, documents, path }));
+    await outbox.enqueue({
+      rows: isOwn ? newPositions.map(createPositionRow) : [],
+      async saveRecords(database) {
+        await insertPositions(database, newPositions);
+        for (const earliest of uniqBy(newPositions, 'memberId')) {
+          await deleteOutdatedCheckpoints(database, earliest);
+        }
+        if (cursor) await savePositionCursor(database, tripId, cursor);
+      },
+    });
+    await alertMonitor.evaluatePositions(newPositions);
+    if (path === 'nearby') positions.markReceivedNearby(documents);
+  }
+
+  return {
+    receivePositions: (input) => runExclusive(() => storePositions(input)),
+    /** Waits for the positions in progress, so that none is stored after the erasure. */
+    eraseData: () => runExclusive(() => {}),
+  };
+}

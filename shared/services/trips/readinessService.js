@@ -1,0 +1,54 @@
+import isEqual from 'lodash/isEqual.js';
+
+import { createOutboxRow } from '../../data/outboxRows.js';
+import { getReadinessItems } from '../../domain/readiness.js';
+import { findMember } from '../../domain/trip.js';
+import { mergeReadiness } from '../../domain/tripMerge.js';
+import { coalesceTask } from '../tasks.js';
+
+/** Keeps this member's readiness document current in every open trip. */
+export function createReadinessService({
+  trips,
+  settings,
+  device,
+  entitlement,
+  mapPackages,
+  clock,
+}) {
+  function getReadinessChanges(trip) {
+    const memberId = settings.getMemberId();
+    const previous = trip.readinessByMemberId[memberId];
+    const { joinedAt } = findMember(trip, memberId);
+    const isMapRequired = entitlement.store.getState().isPaid;
+    const isRouteCovered = mapPackages.store.getState().isCoveredByTripId[trip.id] === true;
+    const items = getReadinessItems({ trip, device: device.store.getState(), isRouteCovered });
+    // Leaving drops an unsent document, so one from before a rejoin may not be on the server.
+    const isCurrent =
+      previous?.checkedAt >= joinedAt &&
+      previous.isMapRequired === isMapRequired &&
+      isEqual(previous.items, items);
+    if (isCurrent) return {};
+    const revision = (previous?.revision ?? 0) + 1;
+    const checkedAt = Math.max(clock.now(), joinedAt);
+    return mergeReadiness(trip, [{ memberId, items, isMapRequired, checkedAt, revision }]);
+  }
+
+  function createRows(trip) {
+    const data = trip.readinessByMemberId[settings.getMemberId()];
+    return [createOutboxRow({ kind: 'readiness', tripId: trip.id, data })];
+  }
+
+  const updateReadiness = coalesceTask(async () => {
+    for (const trip of trips.listOpenTrips()) {
+      await trips.updateTrip(trip.id, getReadinessChanges, { createRows });
+    }
+  });
+
+  return {
+    subscribe: () =>
+      [trips, device, entitlement, mapPackages].map(({ store }) =>
+        store.subscribe(updateReadiness),
+      ),
+    runTick: updateReadiness,
+  };
+}
