@@ -1,4 +1,3 @@
-// eslint-disable-next-line import/named -- Only the package's react-native entry has this export.
 import { getReactNativePersistence } from 'firebase/auth';
 
 /** `storage` has AsyncStorage's interface, as the default export of expo-sqlite/kv-store does. */

@@ -3,6 +3,7 @@ import { connectAuthEmulator, initializeAuth, inMemoryPersistence } from 'fireba
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import once from 'lodash/once.js';
 
 import { createListeners } from './listeners.js';
 import { createReads } from './reads.js';
@@ -70,6 +71,6 @@ export function createFirebaseBackend({
     signOut: session.signOut,
     subscribeToServerTime: serverTime.subscribe,
     getShareUrl: (token) => `${functionsUrl}/shareView/${token}`,
-    close: () => deleteApp(app),
+    close: once(() => deleteApp(app)),
   };
 }

@@ -30,7 +30,7 @@ export function createMemoryBackend({ clock, database, functions }) {
   }
 
   function publishServerTime() {
-    const sample = { serverTimeMs: clock.now(), minAgeMs: 0, maxAgeMs: 0 };
+    const sample = { serverTimeMs: clock.now(), maxAgeMs: 0 };
     serverTimeListeners.forEach((listener) => listener(sample));
   }
 

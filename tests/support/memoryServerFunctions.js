@@ -1,11 +1,11 @@
 // The in-memory counterpart of the trip callables in functions/. It has no rate limits.
 import { randomBytes } from 'node:crypto';
 
-import clamp from 'lodash/clamp.js';
-
 import { createJoinCode, normalizeJoinCode } from '../../functions/contract/joinCode.js';
 import { MAX_MEMBER_COUNT } from '../../functions/contract/limits.js';
 import { REFUSALS } from '../../functions/contract/refusals.js';
+import { CLOCK_TOLERANCE_MS } from '../../functions/contract/time.js';
+import { getTripEndFields } from '../../functions/trips/tripEnd.js';
 import { RefusedError } from '../../shared/domain/errors.js';
 import { isCurrentMember } from './memoryServerRules.js';
 
@@ -71,8 +71,12 @@ export function createMemoryFunctions({ clock, database }) {
   function leaveTrip(uid, { tripId, leftAt }) {
     const member = database.getRecord(tripId)?.members.get(uid);
     if (member?.role === 'organizer') throw new RefusedError(REFUSALS.organizerCannotLeave);
-    if (isCurrentMember(member) && leftAt >= member.joinedAt) {
-      database.updateMember(tripId, uid, { leftAt: clamp(leftAt, member.joinedAt, clock.now()) });
+    const { appliedLeaveTimes = [] } = member ?? {};
+    if (isCurrentMember(member) && !appliedLeaveTimes.includes(leftAt)) {
+      database.updateMember(tripId, uid, {
+        leftAt: leftAt > clock.now() + CLOCK_TOLERANCE_MS ? clock.now() : leftAt,
+        appliedLeaveTimes: [...appliedLeaveTimes, leftAt],
+      });
     }
     return {};
   }
@@ -93,11 +97,13 @@ export function createMemoryFunctions({ clock, database }) {
   }
 
   function deleteMyData(uid) {
-    for (const { trip, members } of database.listRecords()) {
-      const member = members.get(uid);
-      if (member?.role === 'organizer' && trip.state !== 'ended') {
-        const revision = trip.revision + 1;
-        database.updateTrip(trip.id, { state: 'ended', endedAt: clock.now(), revision });
+    for (const record of database.listRecords()) {
+      const { trip } = record;
+      const member = record.members.get(uid);
+      if (member?.role === 'organizer') {
+        record.route = null;
+        const endFields = getTripEndFields(trip, clock.now());
+        database.updateTrip(trip.id, { ...endFields, emergencyNote: '', sharedUntil: null });
       }
       if (member) database.deleteMember(trip.id, uid);
     }
