@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SosButton } from '../components/sos/SosButton.js';
 import { ConnectionPill } from '../components/status/ConnectionPill.js';
-import { useOpenAlerts } from '../components/trips/useOpenAlerts.js';
 import { useIsWide } from '../components/ui/useIsWide.js';
 import { useServiceState } from '../global/servicesContext.js';
 import { colors, radii, shadows, sizes, spacing } from '../global/theme.js';
@@ -20,7 +19,7 @@ const ICONS_BY_ROUTE_NAME = {
 export function TabBar({ state, navigation, insets }) {
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const hasCurrentTrip = useServiceState('trips', ({ currentTripId }) => currentTripId !== null);
-  const openAlertCount = useOpenAlerts().length;
+  const openAlertCount = useServiceState('alerts', ({ openAlerts }) => openAlerts.length);
   const isWide = useIsWide();
 
   function selectTab(route) {

@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 import { useServices, useServiceState } from '../global/servicesContext.js';
 
 /** Returns the arguments of `navigate`, or null for a notification that names no trip. */
-function getDestination({ tripId, alertId }, { alerts, currentTripId }) {
+function getDestination({ tripId, alertId }, { openAlerts, currentTripId }) {
   if (!alertId) return tripId ? ['TripDetail', { tripId }] : null;
 
-  const alert = alerts.find(({ id }) => id === alertId);
-  const isOpen = alert !== undefined && alert.state !== 'resolved';
-  if (isOpen && alert.type === 'sos') return ['Sos', { alertId }];
-  if (isOpen && tripId === currentTripId) {
+  const alert = openAlerts.find(({ id }) => id === alertId);
+  if (alert?.type === 'sos') return ['Sos', { alertId }];
+  if (alert && tripId === currentTripId) {
     return ['Tabs', { screen: 'Live', params: { alertId } }, { pop: true }];
   }
   return ['Tabs', { screen: 'Alerts' }, { pop: true }];
@@ -26,7 +25,7 @@ export function useOpenedNotification(navigationRef, { canNavigate }) {
   useEffect(() => {
     if (!canNavigate || !notification) return;
     const destination = getDestination(notification, {
-      alerts: alerts.store.getState().alerts,
+      openAlerts: alerts.store.getState().openAlerts,
       currentTripId: trips.store.getState().currentTripId,
     });
     notificationResponses.clearOpenedNotification();

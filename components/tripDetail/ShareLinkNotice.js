@@ -1,13 +1,11 @@
-import { isShareWindowOpen } from '../../functions/contract/expiry.js';
+import { isTripShared } from '../../functions/contract/expiry.js';
 import { useNow } from '../../global/useNow.js';
 import { Notice } from '../ui/Notice.js';
 
 export function ShareLinkNotice({ trip }) {
   const now = useNow();
-  const isShared =
-    trip.sharedUntil !== null && now < trip.sharedUntil && isShareWindowOpen(trip, now);
 
-  if (!isShared || trip.leftAt !== null) return null;
+  if (!isTripShared(trip, now) || trip.leftAt !== null) return null;
 
   return (
     <Notice

@@ -5,6 +5,7 @@ import { App } from '../../App.js';
 import { createFakePlatform } from '../../dev/standIns/platform.js';
 import { TabBar } from '../../routes/TabBar.js';
 import { FakeWebView } from './FakeWebView.js';
+import { flushPromises } from './flushPromises.js';
 
 // The first render of a screen loads its React Native modules, which is slow on a busy CI machine.
 configure({ asyncUtilTimeout: 15_000 });
@@ -22,7 +23,8 @@ function FakeQrScanner(props) {
 /** Opens a tab or stack screen directly, for tests that are not about the way there. */
 export async function navigateTo(routeName, params) {
   const { navigation } = screen.UNSAFE_getByType(TabBar).props;
-  await act(async () => navigation.navigate(routeName, params));
+  act(() => navigation.navigate(routeName, params));
+  await act(flushPromises);
 }
 
 /** Renders the whole app on the services of `phone`, opens `routeName` and returns the platform. */
@@ -37,6 +39,7 @@ export async function renderApp(phone, { routeName, params, initialUrl, platform
 
   render(<App services={phone.services} platform={platform} />);
   await screen.findAllByRole('heading');
+  await act(flushPromises);
   if (routeName) await navigateTo(routeName, params);
 
   return { platform };
