@@ -232,6 +232,7 @@ export function createServices({
       positions,
       alerts,
       alertActions,
+      alertNotifier,
       connection,
     });
 

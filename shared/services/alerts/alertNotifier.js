@@ -119,6 +119,7 @@ export function createAlertNotifier(dependencies) {
 
   return {
     updateNotifications,
+    isAnnounced: (alertId) => recordsByAlertId.get(alertId)?.mode === 'announced',
     load,
     subscribe: () => [alerts, connection].map(({ store }) => store.subscribe(updateNotifications)),
   };

@@ -8,7 +8,7 @@ import { parseUserInput } from '../../domain/documents.js';
 import { UserError } from '../../domain/errors.js';
 import { encodeRoute } from '../../domain/routeEncoding.js';
 import { updateMember } from '../../domain/trip.js';
-import { getTripEdit, hasValidTimes, summarizeRoute } from '../../domain/tripMerge.js';
+import { hasValidTimes, summarizeRoute } from '../../domain/tripMerge.js';
 import { createTripRecord } from '../../domain/tripRecord.js';
 import { explainRequestError } from './refusalMessages.js';
 
