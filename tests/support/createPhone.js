@@ -38,10 +38,6 @@ export async function createPhone({
     ...adapters,
     services: createServices(adapters),
 
-    get memberId() {
-      return phone.services.settings.getMemberId();
-    },
-
     async setIsOnline(isOnline) {
       faultyBackend.setIsReachable(isOnline);
       await flushPromises();
@@ -72,6 +68,7 @@ export async function createPhone({
         .filter(({ channel }) => channel !== 'silent')
         .map(({ title }) => title),
   };
+  Object.defineProperty(phone, 'memberId', { get: () => phone.services.settings.getMemberId() });
 
   await phone.services.start();
   if (displayName !== null) {

@@ -39,11 +39,6 @@ export function createAlertNotifier(dependencies) {
   }
 
   async function showAlert(alert, context) {
-    if (context.mode === 'grouped') {
-      if (hasGroupedAlert()) return;
-      await notifications.show({ ...NO_CONNECTION_NOTIFICATION, data: { tripId: alert.tripId } });
-      return;
-    }
     const isSilent = !shouldSound(alert, context);
     const ownPosition = positions.getNewestPosition(settings.getMemberId());
     const { units } = settings.store.getState();
@@ -72,7 +67,7 @@ export function createAlertNotifier(dependencies) {
     const ownSosStatus = isOwn && alert.type === 'sos' ? getSosStatusText(alert, trip) : null;
     if (mode === previous.mode && ownSosStatus === previous.ownSosStatus) return;
 
-    await showAlert(alert, { ...context, mode });
+    if (mode !== 'grouped') await showAlert(alert, { ...context, mode });
     const record = {
       alertId: alert.id,
       notificationId: getNotificationId(alert),
@@ -87,9 +82,7 @@ export function createAlertNotifier(dependencies) {
     const alert = alerts.store.getState().alerts.find(({ id }) => id === alertId);
     recordsByAlertId.delete(alertId);
     if (mode === 'announced') resolvedAtByNotificationId.set(notificationId, clock.now());
-    if (mode === 'grouped') {
-      if (!hasGroupedAlert()) await notifications.cancel(NO_CONNECTION_NOTIFICATION.id);
-    } else if (alert?.resolution === 'cancelled' && ownSosStatus === null) {
+    if (alert?.resolution === 'cancelled' && ownSosStatus === null) {
       await notifications.show(createSosCancelledNotification(alert, trips.getTrip(alert.tripId)));
     } else {
       await notifications.cancel(notificationId);
@@ -97,7 +90,15 @@ export function createAlertNotifier(dependencies) {
     await storage.writeOrDefer((database) => deleteAlertNotification(database, alertId));
   }
 
+  async function updateGroupNotification(wasShown) {
+    if (hasGroupedAlert() === wasShown) return;
+    const data = { tripId: trips.store.getState().currentTripId };
+    if (wasShown) await notifications.cancel(NO_CONNECTION_NOTIFICATION.id);
+    else await notifications.show({ ...NO_CONNECTION_NOTIFICATION, data });
+  }
+
   const updateNotifications = coalesceTask(() => {
+    const wasGroupShown = hasGroupedAlert();
     onlineSince = connection.isOnline() ? (onlineSince ?? clock.now()) : null;
     const { openAlerts } = alerts.store.getState();
     const openIds = new Set(openAlerts.map((alert) => alert.id));
@@ -107,6 +108,7 @@ export function createAlertNotifier(dependencies) {
     return runIsolated([
       ...obsoleteRecords.map((record) => () => withdrawNotification(record)),
       ...openAlerts.map((alert) => () => notifyAlert(alert, openAlerts)),
+      () => updateGroupNotification(wasGroupShown),
     ]);
   });
 

@@ -1,0 +1,109 @@
+import { MINUTE_MS } from '../../../functions/contract/time.js';
+import { createGroup } from '../../../tests/support/createGroup.js';
+import { flushPromises } from '../../../tests/support/flushPromises.js';
+import { findMember } from '../../domain/trip.js';
+
+let ana, ben, simulate, clock, tripId;
+
+beforeEach(async () => {
+  const group = await createGroup();
+  [ana, ben] = group.phones;
+  ({ simulate, clock, tripId } = group);
+  await simulate(MINUTE_MS, { walking: [ana, ben] });
+});
+
+describe('an own break of 30 minutes', () => {
+  let endsAt;
+
+  beforeEach(async () => {
+    endsAt = clock.now() + 30 * MINUTE_MS;
+    await ben.services.breaks.startBreak(endsAt);
+    await simulate(25 * MINUTE_MS, { walking: [ana], standing: [ben] });
+  });
+
+  const getBreakEndsAt = () =>
+    findMember(ana.services.trips.getTrip(tripId), ben.memberId).breakEndsAt;
+
+  test('lists the no-movement alert without sound', () => {
+    expect(ana.getOpenAlerts()).toMatchObject([{ type: 'no_movement' }]);
+    expect(ana.notifications.history).toMatchObject([{ channel: 'silent' }]);
+  });
+
+  test('sounds the alert once it has ended', async () => {
+    await simulate(8 * MINUTE_MS, { walking: [ana], standing: [ben] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Ben is not moving']);
+  });
+
+  test('sounds the alert after its end even if no further position arrives', async () => {
+    await simulate(9 * MINUTE_MS, { walking: [ana] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Ben is not moving']);
+  });
+
+  test('ends early, without a sound, when the member walks on', async () => {
+    await simulate(3 * MINUTE_MS, { walking: [ana, ben] });
+
+    expect(getBreakEndsAt()).toBeLessThanOrEqual(clock.now());
+    expect(ana.getSoundedTitles()).toEqual([]);
+  });
+
+  test('does not end on one GPS outlier', async () => {
+    await simulate(0.5 * MINUTE_MS, { standing: [ben], northM: 120 });
+    await simulate(2 * MINUTE_MS, { standing: [ben] });
+
+    expect(getBreakEndsAt()).toBe(endsAt);
+  });
+
+  test('does not silence an SOS', async () => {
+    await ben.services.alertActions.raiseSos();
+    await flushPromises();
+
+    expect(ana.getSoundedTitles()).toEqual(['SOS from Ben']);
+  });
+});
+
+describe('a group break', () => {
+  const startGroupBreak = () => ana.services.breaks.startGroupBreak(clock.now() + 30 * MINUTE_MS);
+
+  test('mutes the members who are with the organizer', async () => {
+    await startGroupBreak();
+
+    await simulate(28 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.notifications.history).toMatchObject([{ channel: 'silent' }, { channel: 'silent' }]);
+  });
+
+  test('does not cover a member more than 100 m away', async () => {
+    await simulate(2 * MINUTE_MS, { walking: [ana], standing: [ben] });
+    await startGroupBreak();
+
+    await simulate(28 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Ben is not moving']);
+  });
+
+  test('sounds once when the whole group overstays it', async () => {
+    await startGroupBreak();
+
+    await simulate(36 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.getSoundedTitles()).toHaveLength(1);
+  });
+
+  test('stays silent when it is extended', async () => {
+    await startGroupBreak();
+    await simulate(28 * MINUTE_MS, { standing: [ana, ben] });
+
+    await startGroupBreak();
+    await simulate(20 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.getSoundedTitles()).toEqual([]);
+  });
+
+  test('is refused when the organizer’s position is stale', async () => {
+    await simulate(6 * MINUTE_MS, { walking: [ben] });
+
+    await expect(startGroupBreak()).rejects.toThrow('needs your current position');
+  });
+});
