@@ -1,23 +1,20 @@
 import * as L from 'leaflet';
 
-import { toLatLng } from './mapState.js';
+import { toLatLng, toLatLngBounds, toLatLngs } from './latLng.js';
 import { MIN_ZOOM } from './zoomLevels.js';
 
 const WORLD_CENTER = [25, 10];
 const FOCUS_ZOOM = 15;
 const MAX_FIT_ZOOM = 16;
 const MARGIN_PX = 44;
-const BUTTON_COLUMN_PX = 36;
+const BUTTON_COLUMN_PX = 24;
 /** A followed marker that comes this close to an edge moves the map. */
 const EDGE_PX = 24;
 
 function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
-  if (overviewBounds) {
-    const [west, south, east, north] = overviewBounds;
-    return L.latLngBounds([south, west], [north, east]);
-  }
+  if (overviewBounds) return L.latLngBounds(toLatLngBounds(overviewBounds));
   const points = (route?.points ?? []).concat((tracks ?? []).flatMap((track) => track.positions));
-  return L.latLngBounds(points.map((point) => toLatLng(point, referenceLon)));
+  return L.latLngBounds(toLatLngs(points, referenceLon));
 }
 
 /**
@@ -27,7 +24,6 @@ function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
 export function createCamera(leafletMap) {
   let mode = 'overview';
   let state = null;
-  let focusKey = null;
 
   function getFollowedLatLngs() {
     return state.locatedMembers
@@ -66,20 +62,19 @@ export function createCamera(leafletMap) {
     return !innerBounds.contains(leafletMap.latLngToContainerPoint(latLng));
   }
 
-  function render(nextState, changedKeys) {
-    const hadLocatedMembers = state?.locatedMembers.length > 0;
+  function update(nextState) {
+    const previousState = state;
     state = nextState;
 
-    if (state.focus && state.focus.key !== focusKey) {
+    if (state.focus && state.focus.key !== previousState?.focus?.key) {
       mode = 'manual';
       centerOn(toLatLng(state.focus, state.referenceLon), state.focus.zoom);
     }
-    focusKey = state.focus?.key;
     if (mode === 'manual') return;
 
     const hasNewContent =
-      ['route', 'tracks', 'overviewBounds'].some((key) => changedKeys.includes(key)) ||
-      (!hadLocatedMembers && state.locatedMembers.length > 0);
+      ['route', 'tracks', 'overviewBounds'].some((key) => state[key] !== previousState?.[key]) ||
+      (previousState.locatedMembers.length === 0 && state.locatedMembers.length > 0);
     if (hasNewContent || getFollowedLatLngs().some(isNearEdge)) fitMode({ animate: false });
   }
 
@@ -93,8 +88,7 @@ export function createCamera(leafletMap) {
   });
 
   return {
-    inputs: ['route', 'tracks', 'overviewBounds', 'locatedMembers', 'focus'],
-    render,
+    update,
 
     zoomBy(levelCount) {
       mode = 'manual';

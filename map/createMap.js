@@ -6,6 +6,7 @@ import { createCamera } from './camera.js';
 import { createButtonControl } from './controls/buttonControl.js';
 import { createNoteControl } from './controls/noteControl.js';
 import { createScaleControl } from './controls/scaleControl.js';
+import { createBoundsLayer } from './layers/boundsLayer.js';
 import { createDrawingLayer } from './layers/drawingLayer.js';
 import { createGridLayer } from './layers/gridLayer.js';
 import { createRouteLabelLayer } from './layers/routeLabelLayer.js';
@@ -40,38 +41,48 @@ export function createMap(container, { readTile, onEvent }) {
     renderer: L.svg({ padding: 0.5 }),
   });
   const camera = createCamera(leafletMap);
+  const routeLabelLayer = createRouteLabelLayer(leafletMap);
 
   // Each renderer is { inputs, render(state, changedKeys) }, and runs when one of its inputs changes.
-  // The camera is first, because the others need a view.
   const renderers = [
-    camera,
+    createButtonControl(leafletMap, { camera }),
     createTileLayers(leafletMap, { readTile }),
     createGridLayer(leafletMap),
+    createBoundsLayer(leafletMap),
     createRouteLayer(leafletMap),
-    createRouteLabelLayer(leafletMap),
+    routeLabelLayer,
     createTrackLayer(leafletMap),
-    createTeamLayer(leafletMap, { onEvent }),
+    createTeamLayer(leafletMap, { onEvent, onLayout: routeLabelLayer.hideCaptionsUnder }),
     createDrawingLayer(leafletMap, { onEvent }),
     createNoteControl(leafletMap, { readTile }),
     createScaleControl(leafletMap),
-    createButtonControl(leafletMap, { camera }),
   ];
-  let state = null;
+  let state = INITIAL_STATE;
+  let renderedState = {};
 
-  function update(changes) {
-    const previousState = state;
-    state = getNextState(previousState ?? INITIAL_STATE, changes);
-    const changedKeys = Object.keys(state).filter((key) => state[key] !== previousState?.[key]);
+  function render() {
+    const bounds = leafletMap.getBounds();
+    const viewBounds = bounds.equals(renderedState.viewBounds) ? renderedState.viewBounds : bounds;
+    const nextState = { ...state, zoom: leafletMap.getZoom(), viewBounds };
+    const changedKeys = Object.keys(nextState).filter(
+      (key) => nextState[key] !== renderedState[key],
+    );
+    renderedState = nextState;
     for (const renderer of renderers) {
       if (renderer.inputs.some((key) => changedKeys.includes(key))) {
-        renderer.render(state, changedKeys);
+        renderer.render(nextState, changedKeys);
       }
     }
   }
 
-  leafletMap.on('moveend', () =>
-    update({ zoom: leafletMap.getZoom(), viewBounds: leafletMap.getBounds() }),
-  );
+  function update(changes) {
+    state = getNextState(state, changes);
+    camera.update(state);
+    render();
+  }
+
+  // Leaflet fires the first moveend before it has added the layers.
+  leafletMap.on('moveend', () => queueMicrotask(render));
   new ResizeObserver(() => {
     if (container.clientHeight > 0) leafletMap.invalidateSize();
   }).observe(container);

@@ -1,4 +1,3 @@
-import { wrapLongitude } from '../shared/domain/geo.js';
 import { getTrackPositionAt } from '../shared/domain/track.js';
 
 export const INITIAL_STATE = {
@@ -17,8 +16,6 @@ export const INITIAL_STATE = {
   hasButtons: true,
 
   // The map derives the rest.
-  zoom: null,
-  viewBounds: null,
   referenceLon: null,
   locatedMembers: [],
 };
@@ -44,9 +41,4 @@ export function getNextState(state, changes) {
     locatedMembers[0]?.position.lon ??
     null;
   return { ...nextState, locatedMembers, referenceLon };
-}
-
-/** Places `point` on the copy of the world nearest to `referenceLon`, for the antimeridian. */
-export function toLatLng({ lat, lon }, referenceLon) {
-  return { lat, lng: wrapLongitude(lon, referenceLon ?? 0) };
 }

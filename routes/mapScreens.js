@@ -1,1 +1,3 @@
-export const mapScreens = [];
+import { OfflineMapsScreen } from '../screens/OfflineMapsScreen.js';
+
+export const mapScreens = [{ name: 'OfflineMaps', component: OfflineMapsScreen }];

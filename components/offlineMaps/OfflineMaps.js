@@ -1,13 +1,12 @@
 import sumBy from 'lodash/sumBy.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { usePlatform } from '../../global/platformContext.js';
 import { useServices, useServiceState } from '../../global/servicesContext.js';
-import { spacing } from '../../global/theme.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
 import { formatBytes, formatCount } from '../../shared/domain/format.js';
 import { Button } from '../ui/Button.js';
+import { ButtonRow } from '../ui/ButtonRow.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
@@ -45,13 +44,12 @@ export function OfflineMaps({ onBack }) {
   const footer = (
     <>
       {error && <Notice tone="danger" message={getUserMessage(error)} />}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           icon="file-import-outline"
           label="Import file"
           isDisabled={hasTransfer}
           onPress={() => addition.run(importFile)}
-          style={styles.action}
         />
         <Button
           variant="secondary"
@@ -59,9 +57,8 @@ export function OfflineMaps({ onBack }) {
           label="Download"
           isDisabled={hasTransfer}
           onPress={() => setIsDownloadPanelVisible(true)}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 
@@ -85,8 +82,3 @@ export function OfflineMaps({ onBack }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, paddingHorizontal: spacing.md },
-});

@@ -9,6 +9,8 @@ import { getDisplayZoomRange } from '../tiles/displayZoomRange.js';
 import { isBaseTerrainVisible } from '../zoomLevels.js';
 
 const BASE_MAP_CREDIT = 'Natural Earth · GeoNames';
+/** From this level on, a reader expects the lakes and rivers that the base map lacks. */
+const MIN_NOTE_ZOOM = 8;
 
 /** A package's attribution is HTML. A document from DOMParser runs no script and loads nothing. */
 function getPlainText(html) {
@@ -23,10 +25,7 @@ function hasTerrain(mapPackage) {
 
 /** Credits the data at the center of the view, and says so when it has no terrain or water. */
 export function createNoteControl(leafletMap, { readTile }) {
-  const note = addOverlay(
-    leafletMap,
-    createElement('div', 'terrain-note', 'Terrain and water not shown'),
-  );
+  const note = addOverlay(leafletMap, createElement('div', 'terrain-note'));
   const credit = addOverlay(leafletMap, createElement('div', 'map-credit'));
   note.hidden = true;
   let renderCount = 0;
@@ -53,9 +52,14 @@ export function createNoteControl(leafletMap, { readTile }) {
       const packagesAtCenter = await findPackagesAtCenter(state);
       if (renderNumber !== renderCount) return;
 
-      const credits = packagesAtCenter.map(({ attribution }) => getPlainText(attribution));
-      credit.textContent = [...new Set(credits.filter(Boolean))].join(' · ') || BASE_MAP_CREDIT;
-      note.hidden = isBaseTerrainVisible(state.zoom) || packagesAtCenter.some(hasTerrain);
+      const credits = packagesAtCenter.map(
+        ({ attribution, name }) => getPlainText(attribution) || name,
+      );
+      credit.textContent = [...new Set(credits)].join(' · ') || BASE_MAP_CREDIT;
+      note.hidden = state.zoom < MIN_NOTE_ZOOM || packagesAtCenter.some(hasTerrain);
+      note.textContent = isBaseTerrainVisible(state.zoom)
+        ? 'Terrain and most water not shown'
+        : 'Terrain and water not shown';
     },
   };
 }

@@ -23,7 +23,7 @@ export function describeAlert(alert, { timeMs }) {
     color: isResolved ? colors.secondaryText : openColor,
     isHollow: isResolved,
     isOpenSos: isSos && !isResolved,
-    centeredBox: null,
+    centeredBoxes: [],
     displacedBox: { left: -halfWidthPx, top: -15, right: halfWidthPx, bottom: 15 },
     createMarker: createAlertPin,
   };

@@ -17,15 +17,15 @@ export function createCallout(leafletMap, button) {
   const group = L.layerGroup(markers).addTo(leafletMap);
 
   return {
-    /** An `offset` of null hides the button. */
-    render({ latLng, offset, color, isHollow }) {
-      const { x, y } = offset ?? { x: 0, y: 0 };
+    /** A `placement` of null hides the button. */
+    render({ latLng, placement, color, isHollow }) {
+      const { x, y } = placement?.offset ?? { x: 0, y: 0 };
       markers.forEach((marker) => marker.setLatLng(latLng));
       for (const element of [leader, dot, button]) {
         element.style.setProperty('--color', color);
         element.classList.toggle('is-hollow', isHollow);
       }
-      button.hidden = offset === null;
+      button.hidden = placement === null;
       button.style.transform = `translate(${x}px, ${y}px)`;
       leader.style.width = `${Math.hypot(x, y)}px`;
       leader.style.transform = `rotate(${Math.atan2(y, x)}rad)`;

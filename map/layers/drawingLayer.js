@@ -3,7 +3,7 @@ import * as L from 'leaflet';
 import { getLongLines } from '../../shared/domain/drawnRoute.js';
 import { wrapLongitude } from '../../shared/domain/geo.js';
 import { createElement, createElementMarker } from '../elements.js';
-import { toLatLng } from '../mapState.js';
+import { toLatLng, toLatLngs } from '../latLng.js';
 
 /** Farther out a fingertip covers kilometers, so a tap zooms in instead of adding a waypoint. */
 const MIN_WAYPOINT_ZOOM = 10;
@@ -23,10 +23,9 @@ export function createDrawingLayer(leafletMap, { onEvent }) {
   let isDrawing = false;
 
   function drawLines(points, referenceLon) {
-    const toLatLngs = (linePoints) => linePoints.map((point) => toLatLng(point, referenceLon));
-    casing.setLatLngs(toLatLngs(points));
-    line.setLatLngs(toLatLngs(points));
-    longLineDashes.setLatLngs(getLongLines(points).map(toLatLngs));
+    casing.setLatLngs(toLatLngs(points, referenceLon));
+    line.setLatLngs(toLatLngs(points, referenceLon));
+    longLineDashes.setLatLngs(getLongLines(points).map((ends) => toLatLngs(ends, referenceLon)));
   }
 
   function addHandle(points, index, referenceLon) {

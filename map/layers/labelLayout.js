@@ -27,12 +27,9 @@ export function translateBox({ left, top, right, bottom }, { x, y }) {
   return { left: left + x, top: top + y, right: right + x, bottom: bottom + y };
 }
 
-export function doBoxesOverlap(first, second) {
-  return (
-    first.left < second.right &&
-    second.left < first.right &&
-    first.top < second.bottom &&
-    second.top < first.bottom
+export function overlapsAnyBox({ left, top, right, bottom }, boxes) {
+  return boxes.some(
+    (box) => left < box.right && box.left < right && top < box.bottom && box.top < bottom,
   );
 }
 
@@ -46,43 +43,46 @@ function isBoxInside(inner, outer) {
 }
 
 /**
- * Places badges so that none covers another badge or another's anchor. `badges` is in descending
- * priority. Each has an `anchor` point, a `centeredBox` (null if it never sits on its anchor), a
- * `displacedBox`, and optionally the `previousOffset` that it keeps while that is free.
+ * Places badges so that none covers another badge or a member's position. `badges` is in descending
+ * priority. Each has an `anchor` point, the `centeredBoxes` it may take on that anchor (largest
+ * first, none for a pin), a `displacedBox`, and optionally a `previousOffset` to keep while it is free.
  *
- * Returns each badge's offset from its anchor, or null where there is no room.
+ * Returns `{ offset, box }` for each badge, both relative, or null where there is no room.
  */
 export function layOutBadges(badges, { viewBox, reservedBoxes }) {
   const anchorBoxes = badges
-    .filter((badge) => badge.centeredBox)
+    .filter((badge) => badge.centeredBoxes.length > 0)
     .map((badge) => ({ ...translateBox(ANCHOR_BOX, badge.anchor), badge }));
   const occupiedBoxes = [];
-  const overlapsAny = (box, boxes) => boxes.some((otherBox) => doBoxesOverlap(box, otherBox));
 
   function tryCentering(badge) {
-    if (!badge.centeredBox) return null;
-    const box = translateBox(badge.centeredBox, badge.anchor);
     const otherAnchorBoxes = anchorBoxes.filter((anchorBox) => anchorBox.badge !== badge);
-    if (overlapsAny(box, occupiedBoxes) || overlapsAny(box, otherAnchorBoxes)) return null;
-    occupiedBoxes.push(box);
-    return NO_OFFSET;
+    const obstacles = [...occupiedBoxes, ...otherAnchorBoxes];
+    const box = badge.centeredBoxes.find(
+      (candidate) => !overlapsAnyBox(translateBox(candidate, badge.anchor), obstacles),
+    );
+    if (!box) return null;
+    occupiedBoxes.push(translateBox(box, badge.anchor));
+    return { offset: NO_OFFSET, box };
   }
 
   function tryDisplacing({ anchor, displacedBox, previousOffset }) {
     const anchoredBox = translateBox(displacedBox, anchor);
-    const isAnchorInView = doBoxesOverlap(translateBox(ANCHOR_BOX, anchor), viewBox);
+    const isAnchorInView = overlapsAnyBox(translateBox(ANCHOR_BOX, anchor), [viewBox]);
     const obstacles = [...occupiedBoxes, ...anchorBoxes, ...reservedBoxes];
     const isFree = (offset) => {
       const box = translateBox(anchoredBox, offset);
-      return (!isAnchorInView || isBoxInside(box, viewBox)) && !overlapsAny(box, obstacles);
+      return (!isAnchorInView || isBoxInside(box, viewBox)) && !overlapsAnyBox(box, obstacles);
     };
 
     const offset =
       previousOffset && isFree(previousOffset) ? previousOffset : DISPLACED_OFFSETS.find(isFree);
     if (!offset) return null;
     occupiedBoxes.push(translateBox(anchoredBox, offset));
-    return offset;
+    return { offset, box: displacedBox };
   }
 
-  return badges.map(tryCentering).map((offset, index) => offset ?? tryDisplacing(badges[index]));
+  return badges
+    .map(tryCentering)
+    .map((placement, index) => placement ?? tryDisplacing(badges[index]));
 }

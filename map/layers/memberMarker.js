@@ -12,7 +12,7 @@ const MAX_NAME_WIDTH_PX = 76;
 
 function getBox(captionWidthPx) {
   const halfWidthPx = Math.max(TOUCH_TARGET_PX, captionWidthPx) / 2;
-  return { left: -halfWidthPx, top: -17, right: halfWidthPx, bottom: 33 };
+  return { left: -halfWidthPx, top: -17, right: halfWidthPx, bottom: 35 };
 }
 
 /** Returns what the team layer needs to lay out and draw a member. */
@@ -21,7 +21,8 @@ export function describeMember(member, { timeMs, selectedMemberId }) {
   const age = formatAge(timeMs - member.position.recordedAt);
   const isSelected = member.memberId === selectedMemberId;
   const nameWidthPx = Math.min(estimateTextWidthPx(name), MAX_NAME_WIDTH_PX);
-  const centeredBox = getBox(nameWidthPx + estimateTextWidthPx(` · ${age}`));
+  const namedBox = getBox(nameWidthPx + estimateTextWidthPx(` · ${age}`));
+  const smallestBox = isSelected ? namedBox : getBox(estimateTextWidthPx(age));
   return {
     ...member,
     key: `member:${member.memberId}`,
@@ -30,13 +31,14 @@ export function describeMember(member, { timeMs, selectedMemberId }) {
     age,
     isSelected,
     isHollow: isStale(member.position, timeMs),
-    centeredBox,
-    displacedBox: isSelected ? centeredBox : getBox(estimateTextWidthPx(age)),
+    namedBox,
+    centeredBoxes: [namedBox, smallestBox],
+    displacedBox: smallestBox,
     createMarker: createMemberMarker,
   };
 }
 
-/** In a crowd, where markers move aside, only the selected member's caption includes the name. */
+/** In a crowd, only the selected member's caption includes the name. */
 function createMemberMarker(leafletMap, { onClick }) {
   const disc = createElement('span', 'member-disc');
   const nameText = createElement('bdi', 'member-name');
@@ -53,8 +55,8 @@ function createMemberMarker(leafletMap, { onClick }) {
 
   return {
     render(badge) {
-      const { label, name, age, color, position, latLng, offset, isHollow, isSelected } = badge;
-      const hasName = isSelected || (offset?.x === 0 && offset.y === 0);
+      const { label, name, age, color, position, latLng, isHollow, isSelected } = badge;
+      const hasName = badge.placement?.box === badge.namedBox;
       disc.textContent = getInitials(label);
       nameText.textContent = hasName ? name : '';
       ageText.textContent = hasName ? ` · ${age}` : age;

@@ -3,9 +3,9 @@ import * as L from 'leaflet';
 import memoize from 'lodash/memoize.js';
 
 import { createElement, createElementMarker, createIcon } from '../elements.js';
-import { toLatLng } from '../mapState.js';
+import { toLatLng } from '../latLng.js';
 import { getDistanceMarkStep, getMetersPerPixel } from '../scale.js';
-import { doBoxesOverlap, estimateTextWidthPx, translateBox } from './labelLayout.js';
+import { estimateTextWidthPx, overlapsAnyBox, translateBox } from './labelLayout.js';
 import { getDistanceLabels, getEndLabels, getWaypointLabels } from './routeLabels.js';
 
 const ICON_PATHS = { start: mdiPlay, finish: mdiFlagVariant };
@@ -25,9 +25,19 @@ export function createRouteLabelLayer(leafletMap) {
   leafletMap.createPane('routeLabels');
   let labeledRoute = null;
   let getLabelsForStep = null;
+  let placedLabels = [];
+
+  function getLabelBox({ text, latLng }) {
+    const halfWidthPx = estimateTextWidthPx(text) / 2;
+    return translateBox(
+      { left: -halfWidthPx, top: -26, right: halfWidthPx, bottom: 4 },
+      leafletMap.latLngToContainerPoint(latLng),
+    );
+  }
 
   function render({ route, units, zoom, viewBounds, referenceLon }) {
     markers.clearLayers();
+    placedLabels = [];
     const metersPerPixel = getMetersPerPixel(leafletMap.getCenter().lat, zoom);
     if (!route || route.lengthM / metersPerPixel < MIN_LABELED_ROUTE_LENGTH_PX) return;
 
@@ -45,19 +55,24 @@ export function createRouteLabelLayer(leafletMap) {
       const latLng = L.latLng(toLatLng(label.point, referenceLon));
       if (!paddedBounds.contains(latLng)) continue;
 
-      const halfWidthPx = estimateTextWidthPx(label.text) / 2;
-      const box = translateBox(
-        { left: -halfWidthPx, top: -26, right: halfWidthPx, bottom: 8 },
-        leafletMap.latLngToContainerPoint(latLng),
-      );
-      if (occupiedBoxes.some((occupiedBox) => doBoxesOverlap(box, occupiedBox))) continue;
+      const box = getLabelBox({ text: label.text, latLng });
+      if (overlapsAnyBox(box, occupiedBoxes)) continue;
 
+      const element = createLabelElement(label);
+      createElementMarker(latLng, element, { pane: 'routeLabels' }).addTo(markers);
       occupiedBoxes.push(box);
-      createElementMarker(latLng, createLabelElement(label), { pane: 'routeLabels' }).addTo(
-        markers,
-      );
+      placedLabels.push({ text: label.text, latLng, element });
     }
   }
 
-  return { inputs: ['route', 'units', 'viewBounds'], render };
+  return {
+    inputs: ['route', 'units', 'viewBounds'],
+    render,
+
+    hideCaptionsUnder(boxes) {
+      for (const label of placedLabels) {
+        label.element.classList.toggle('is-covered', overlapsAnyBox(getLabelBox(label), boxes));
+      }
+    },
+  };
 }

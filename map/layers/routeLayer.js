@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 
 import { splitSegments } from '../../shared/domain/routeSegments.js';
-import { toLatLng } from '../mapState.js';
+import { toLatLngs } from '../latLng.js';
 import { getMetersPerPixel } from '../scale.js';
 
 /** The route line, inside a corridor that reaches `deviationM` to each side of it. */
@@ -20,7 +20,7 @@ export function createRouteLayer(leafletMap) {
 
       if (changedKeys.includes('route')) {
         const segments = (route ? splitSegments(route) : []).map((segment) =>
-          segment.map((point) => toLatLng(point, referenceLon)),
+          toLatLngs(segment, referenceLon),
         );
         [corridor, casing, line].forEach((polyline) => polyline.setLatLngs(segments));
       }

@@ -1,6 +1,6 @@
-import { toLatLng } from '../mapState.js';
+import { toLatLng } from '../latLng.js';
 import { describeAlert } from './alertPin.js';
-import { layOutBadges } from './labelLayout.js';
+import { layOutBadges, translateBox } from './labelLayout.js';
 import { describeMember } from './memberMarker.js';
 
 /** Returns the members and the alert pins, those that must not be crowded out first. */
@@ -36,8 +36,11 @@ function getButtonBox(container) {
   };
 }
 
-/** Member markers and alert pins, laid out together so that none hides another. */
-export function createTeamLayer(leafletMap, { onEvent }) {
+/**
+ * Member markers and alert pins, laid out together so that none hides another. `onLayout` receives
+ * the boxes that they cover.
+ */
+export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
   let entriesByKey = new Map();
 
   function render(state) {
@@ -47,11 +50,12 @@ export function createTeamLayer(leafletMap, { onEvent }) {
       return { ...badge, latLng, anchor, previousOffset: entriesByKey.get(badge.key)?.offset };
     });
     const size = leafletMap.getSize();
-    const offsets = layOutBadges(badges, {
+    const placements = layOutBadges(badges, {
       viewBox: { left: 0, top: 0, right: size.x, bottom: size.y },
       reservedBoxes: [getButtonBox(leafletMap.getContainer())],
     });
 
+    const coveredBoxes = [];
     const previousEntriesByKey = entriesByKey;
     entriesByKey = new Map();
     badges.forEach((badge, index) => {
@@ -59,9 +63,13 @@ export function createTeamLayer(leafletMap, { onEvent }) {
       const marker =
         previousEntriesByKey.get(badge.key)?.marker ??
         badge.createMarker(leafletMap, { badge, onClick });
-      marker.render({ ...badge, offset: offsets[index] });
-      entriesByKey.set(badge.key, { marker, offset: offsets[index] });
+      const placement = placements[index];
+      marker.render({ ...badge, placement });
+      entriesByKey.set(badge.key, { marker, offset: placement?.offset });
+      if (placement)
+        coveredBoxes.push(translateBox(placement.box, badge.anchor.add(placement.offset)));
     });
+    onLayout(coveredBoxes);
     previousEntriesByKey.forEach(({ marker }, key) => {
       if (!entriesByKey.has(key)) marker.remove();
     });

@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 
 import { getTrackPositionAt, splitTrackAtGaps } from '../../shared/domain/track.js';
-import { toLatLng } from '../mapState.js';
+import { toLatLngs } from '../latLng.js';
 
 /** A frame redraws only the chunk that `timeMs` falls in, so its cost is the same on a long trip. */
 const CHUNK_EDGE_COUNT = 200;
@@ -16,9 +16,11 @@ function splitIntoChunks(segment) {
 }
 
 function createTrackLine(group, { positions, referenceLon }) {
-  const toLatLngs = (points) => points.map((point) => toLatLng(point, referenceLon));
   const addLine = (points) =>
-    L.polyline(toLatLngs(points), { className: 'track-line', interactive: false }).addTo(group);
+    L.polyline(toLatLngs(points, referenceLon), {
+      className: 'track-line',
+      interactive: false,
+    }).addTo(group);
   const chunks = splitTrackAtGaps(positions)
     .flatMap(splitIntoChunks)
     .map((chunkPositions) => ({ positions: chunkPositions, line: addLine(chunkPositions) }));
@@ -43,7 +45,7 @@ function createTrackLine(group, { positions, referenceLon }) {
       }
     }
     styleLine(partialLine, color, 1);
-    partialLine.setLatLngs(toLatLngs(partialPositions));
+    partialLine.setLatLngs(toLatLngs(partialPositions, referenceLon));
   };
 }
 

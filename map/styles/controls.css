@@ -11,10 +11,11 @@
 }
 
 .north-mark,
-.scale-bar,
 .terrain-note,
 .map-credit {
-  text-shadow: var(--halo);
+  padding: 1px 6px;
+  border-radius: 5px;
+  background: rgb(255 255 255 / 82%);
 }
 
 .map-buttons {
@@ -51,8 +52,8 @@
 }
 
 .north-mark {
-  top: 10px;
-  right: 20px;
+  top: 8px;
+  right: 14px;
   text-align: center;
 }
 
@@ -61,8 +62,8 @@
 }
 
 .terrain-note {
-  top: 10px;
-  left: 14px;
+  top: 8px;
+  left: 8px;
   max-width: calc(100% - 64px);
 }
 
@@ -75,13 +76,14 @@
     linear-gradient(currentColor 0 0) bottom left / 1.5px 7px,
     linear-gradient(currentColor 0 0) bottom right / 1.5px 7px;
   background-repeat: no-repeat;
+  filter: drop-shadow(0 0 1px var(--surface)) drop-shadow(0 0 1px var(--surface));
   text-align: center;
   white-space: nowrap;
 }
 
 .map-credit {
-  bottom: 6px;
-  left: 14px;
+  bottom: 4px;
+  left: 8px;
   max-width: calc(100% - 70px);
   overflow: hidden;
   font-family: system-ui, sans-serif;

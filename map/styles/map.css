@@ -1,4 +1,4 @@
-/* A character that the second file lacks comes from the first, and then from the system font. */
+/* Other scripts use the system font, which keeps the page small. */
 @font-face {
   font-family: 'Inter Map';
   font-weight: 600;
@@ -75,6 +75,12 @@
   stroke-opacity: 0.11;
   stroke-width: 1;
   shape-rendering: crispEdges;
+}
+
+.bounds-outline {
+  stroke: var(--action);
+  stroke-dasharray: 6 6;
+  stroke-width: 2;
 }
 
 .route-corridor {

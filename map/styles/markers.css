@@ -55,6 +55,10 @@
   color: var(--action);
 }
 
+.is-covered .map-caption {
+  display: none;
+}
+
 .callout-dot {
   width: 9px;
   height: 9px;
@@ -119,7 +123,11 @@
 .member-marker .map-caption {
   display: flex;
   margin-top: 2px;
-  overflow: visible;
+  padding: 0 4px;
+  max-width: none;
+  border-radius: 5px;
+  background: rgb(255 255 255 / 90%);
+  text-shadow: none;
 }
 
 .member-name {

@@ -5,13 +5,13 @@ import { MAX_ZOOM } from '../zoomLevels.js';
 const MAX_UNDERZOOM_LEVEL_COUNT = 1;
 /** Enlarged further, an overview map would pass off a blur as the terrain. */
 const MAX_OVERVIEW_OVERZOOM_LEVEL_COUNT = 3;
+/** Farther out, a regional package's few tiles would be a patch on the base map. */
+const MIN_REGIONAL_ZOOM = 8;
 
 /** Returns the zoom levels at which the map draws `mapPackage`. */
 export function getDisplayZoomRange(mapPackage) {
-  return {
-    minZoom: Math.max(0, mapPackage.minZoom - MAX_UNDERZOOM_LEVEL_COUNT),
-    maxZoom: hasHikingDetail(mapPackage)
-      ? MAX_ZOOM
-      : mapPackage.maxZoom + MAX_OVERVIEW_OVERZOOM_LEVEL_COUNT,
-  };
+  const minZoom = Math.max(0, mapPackage.minZoom - MAX_UNDERZOOM_LEVEL_COUNT);
+  return hasHikingDetail(mapPackage)
+    ? { minZoom: Math.max(minZoom, MIN_REGIONAL_ZOOM), maxZoom: MAX_ZOOM }
+    : { minZoom, maxZoom: mapPackage.maxZoom + MAX_OVERVIEW_OVERZOOM_LEVEL_COUNT };
 }

@@ -29,5 +29,12 @@ export function getFont(sizePx) {
 
 /** The options of a protomaps-leaflet text symbolizer, with a halo in the ground color. */
 export function getTextOptions(sizePx, fill) {
-  return { font: getFont(sizePx), fill, stroke: palette.ground, width: 1.5, lineHeight: 1.3 };
+  return {
+    labelProps: ['name:latin', 'name_en', 'name'],
+    font: getFont(sizePx),
+    fill,
+    stroke: palette.ground,
+    width: 1.5,
+    lineHeight: 1.3,
+  };
 }

@@ -2,6 +2,7 @@ import * as L from 'leaflet';
 
 import { BASE_MAP_ID, BASE_MAP_MAX_ZOOM } from '../../shared/domain/baseMap.js';
 import { getVectorSchema } from '../../shared/domain/mapPackage.js';
+import { toLatLngBounds } from '../latLng.js';
 import { isBaseTerrainVisible } from '../zoomLevels.js';
 import { baseMapStyle } from './baseMapStyle.js';
 import { getDisplayZoomRange } from './displayZoomRange.js';
@@ -14,12 +15,11 @@ import { VECTOR_SCHEMAS } from './vectorSchemas.js';
 
 function createPackageLayer(mapPackage, readTile) {
   const { id, format, layerNames, minZoom, maxZoom, outerBounds } = mapPackage;
-  const [west, south, east, north] = outerBounds;
   const readPackageTile = (tile) => readTile(id, tile);
   const options = {
     ...getDisplayZoomRange(mapPackage),
     minNativeZoom: minZoom,
-    bounds: L.latLngBounds([south, west], [north, east]),
+    bounds: toLatLngBounds(outerBounds),
     zIndex: 1 + maxZoom,
   };
   if (format !== 'pbf') {

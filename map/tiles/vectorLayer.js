@@ -15,6 +15,9 @@ export function createVectorLayer(readTile, options) {
   };
   return leafletLayer({
     url: source,
+    // The delay grows with a tile's column distance, which is huge across the antimeridian. The
+    // library replaces 0 with its default.
+    tileDelay: Number.EPSILON,
     devicePixelRatio: Math.min(window.devicePixelRatio, MAX_PIXEL_RATIO),
     // A canvas does not wait for its font. The sample text has a letter from each font file.
     tasks: [document.fonts.load(getFont(12), 'aā')],

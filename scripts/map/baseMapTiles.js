@@ -17,7 +17,7 @@ function createTilesAtZoom(featuresByLayer, z) {
   const indexesByLayer = mapValues(featuresByLayer, (features) =>
     geojsonvt(
       { type: 'FeatureCollection', features: features.filter(isIncluded) },
-      { maxZoom: BASE_MAP_MAX_ZOOM + 1, tolerance: z === BASE_MAP_MAX_ZOOM ? 1 : 5, buffer: 32 },
+      { maxZoom: BASE_MAP_MAX_ZOOM + 1, tolerance: z === BASE_MAP_MAX_ZOOM ? 2 : 5, buffer: 32 },
     ),
   );
 

@@ -9,7 +9,7 @@ export async function bundlePage(entryPath) {
     bundle: true,
     minify: true,
     format: 'iife',
-    target: ['chrome100', 'safari16'],
+    target: ['chrome110', 'safari16'],
     // Leaflet's stylesheet refers to images for controls that the map does not use.
     loader: { '.woff2': 'dataurl', '.png': 'empty' },
     outdir: 'page',

@@ -1,13 +1,13 @@
 import { gunzipSync, strFromU8 } from 'fflate';
 
-import { getBucketKey, getIndexedWords, rankPlaces } from '../domain/places.js';
+import { getBucketKeys, rankPlaces } from '../domain/places.js';
 
 /** Searches the base map's place index. Returns `{ name, region, lat, lon, population }` objects. */
 export async function searchPlaces(baseMapDatabase, query) {
-  const [word = ''] = getIndexedWords(query);
+  const [bucketKey = ''] = getBucketKeys(query);
   const bucket = await baseMapDatabase.getFirstAsync(
     'SELECT places FROM place_buckets WHERE bucket_key = ?',
-    [getBucketKey(word)],
+    [bucketKey],
   );
   if (!bucket) return [];
 

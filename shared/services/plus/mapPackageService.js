@@ -1,5 +1,4 @@
 import isEqual from 'lodash/isEqual.js';
-import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import {
@@ -17,6 +16,7 @@ import {
   parsePackageUrl,
   toTransferError,
 } from '../../domain/mapPackageTransfer.js';
+import { coalesceTask, logError } from '../tasks.js';
 import { getRouteRevisionsByTripId, isTripCovered } from './mapCoverage.js';
 
 /**
@@ -39,22 +39,15 @@ export function createMapPackageService({
     transferError: null,
     isCoveredByTripId: {},
   }));
-  const runExclusive = pLimit(1);
   let activeTransfer = null;
 
-  function refreshCoverage() {
-    return runExclusive(async () => {
-      const isCoveredByTripId = {};
-      for (const tripId of Object.keys(getRouteRevisionsByTripId(trips.store.getState()))) {
-        isCoveredByTripId[tripId] = await isTripCovered({ tiles, routes }, tripId).catch(
-          () => false,
-        );
-      }
-      if (!isEqual(isCoveredByTripId, store.getState().isCoveredByTripId)) {
-        store.setState({ isCoveredByTripId });
-      }
-    });
-  }
+  const refreshCoverage = coalesceTask(async () => {
+    const isCoveredByTripId = {};
+    for (const tripId of Object.keys(getRouteRevisionsByTripId(trips.store.getState()))) {
+      isCoveredByTripId[tripId] = await isTripCovered({ tiles, routes }, tripId);
+    }
+    store.setState({ isCoveredByTripId });
+  });
 
   async function publishPackages() {
     await tiles.setPackages(entitlement.store.getState().isPaid ? store.getState().packages : []);
@@ -165,20 +158,22 @@ export function createMapPackageService({
     store,
     cancelTransfer,
 
-    async start() {
+    async load() {
       await loadPackages();
-      await deleteOrphanFiles();
+      // A file system error must not keep tracking and SOS from starting.
+      await deleteOrphanFiles().catch(logError);
       await publishPackages();
+    },
+
+    subscribe: () => [
       entitlement.store.subscribe((state, previousState) => {
         if (state.isPaid !== previousState.isPaid) publishPackages();
-      });
+      }),
       trips.store.subscribe((state, previousState) => {
-        const [revisions, previousRevisions] = [state, previousState].map(
-          getRouteRevisionsByTripId,
-        );
-        if (!isEqual(revisions, previousRevisions)) refreshCoverage();
-      });
-    },
+        const revisions = getRouteRevisionsByTripId(state);
+        if (!isEqual(revisions, getRouteRevisionsByTripId(previousState))) refreshCoverage();
+      }),
+    ],
 
     importPackage(pickedFile) {
       return addPackage({
