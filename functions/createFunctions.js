@@ -2,6 +2,7 @@ import { defineRedeemPurchase } from './plus/redeemPurchase.js';
 import { deleteMyData } from './retention/deleteMyData.js';
 import { purgeExpiredData } from './retention/purgeExpiredData.js';
 import { createShareLink, revokeShareLink } from './share/shareLinks.js';
+import { shareView } from './share/shareView.js';
 import { createTrip } from './trips/createTrip.js';
 import { joinTrip } from './trips/joinTrip.js';
 import { leaveTrip } from './trips/leaveTrip.js';
@@ -17,6 +18,7 @@ export function createFunctions({ verifyPurchase }) {
     redeemPurchase: defineRedeemPurchase(verifyPurchase),
     createShareLink,
     revokeShareLink,
+    shareView,
     deleteMyData,
     purgeExpiredData,
   };

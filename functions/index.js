@@ -13,6 +13,7 @@ export const {
   redeemPurchase,
   createShareLink,
   revokeShareLink,
+  shareView,
   deleteMyData,
   purgeExpiredData,
 } = createFunctions({ verifyPurchase: refuseEveryReceipt });

@@ -10,5 +10,6 @@ export const {
   redeemPurchase,
   createShareLink,
   revokeShareLink,
+  shareView,
   deleteMyData,
 } = createFunctions({ verifyPurchase: verifyFakeReceipt });
