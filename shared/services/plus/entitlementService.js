@@ -5,28 +5,44 @@ import { createStore } from 'zustand/vanilla';
 
 import { entitlementSchema } from '../../../functions/contract/plusSchemas.js';
 import { REFUSALS } from '../../../functions/contract/refusals.js';
-import { HOUR_MS, SECOND_MS } from '../../../functions/contract/time.js';
-import { UnavailableError, UserError } from '../../domain/errors.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
+import { isDue } from '../../domain/backoff.js';
+import { UserError } from '../../domain/errors.js';
 import { getEntitlementStatus } from '../../domain/plus/entitlement.js';
+import { logError, runIsolated } from '../tasks.js';
 
 const STORAGE_KEY = 'entitlement';
-const EMPTY_RECORD = { entitlement: null, hasUnredeemedPurchase: false };
+// `purchaseStage` is 'requested' from the store, then 'paid' until the server has the receipt.
+const EMPTY_RECORD = { entitlement: null, purchaseStage: null };
 const REFRESH_INTERVAL_MS = 6 * HOUR_MS;
-const RETRY_INTERVAL_MS = 30 * SECOND_MS;
+const RETRY_INTERVAL_MS = MINUTE_MS;
 const BILLING_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Buys through `billing`, lets the server verify the receipt, and caches the server's answer. */
 export function createEntitlementService({ billing, backend, connection, secureStore, clock }) {
-  const store = createStore(() => ({
-    ...getEntitlementStatus(null, clock.now()),
-    isAwaitingConnection: false,
-  }));
   const runExclusively = pLimit(1);
   let record = EMPTY_RECORD;
-  let nextRefreshAt = 0;
+  let refreshSchedule = { lastAt: 0, intervalMs: 0 };
+  const store = createStore(getStatus);
+
+  function getStatus() {
+    return {
+      ...getEntitlementStatus(record.entitlement, clock.now()),
+      isAwaitingConnection: record.purchaseStage === 'paid',
+    };
+  }
+
+  function scheduleRefresh(intervalMs) {
+    refreshSchedule = { lastAt: clock.now(), intervalMs };
+  }
 
   function publishStatus() {
-    store.setState(getEntitlementStatus(record.entitlement, clock.now()));
+    store.setState(getStatus());
+  }
+
+  async function loadRecord() {
+    record = JSON.parse(await secureStore.getItem(STORAGE_KEY)) ?? EMPTY_RECORD;
+    publishStatus();
   }
 
   async function saveRecord(changes) {
@@ -41,11 +57,10 @@ export function createEntitlementService({ billing, backend, connection, secureS
       ...v.parse(entitlementSchema, document),
       lastVerifiedAt: now,
     };
-    store.setState({ isAwaitingConnection: false });
-    await saveRecord({ entitlement, hasUnredeemedPurchase: false });
+    await saveRecord({ entitlement, purchaseStage: null });
     // A subscription renews at its expiry, so the next refresh is no later than that.
     const { isPaid, trustedUntil } = store.getState();
-    nextRefreshAt = Math.min(now + REFRESH_INTERVAL_MS, isPaid ? trustedUntil : Infinity);
+    scheduleRefresh(Math.min(REFRESH_INTERVAL_MS, isPaid ? trustedUntil - now : Infinity));
   }
 
   /** Resolves to the caller's entitlement, or to null if the server refuses the receipt. */
@@ -56,15 +71,14 @@ export function createEntitlementService({ billing, backend, connection, secureS
       if (error.reason === REFUSALS.invalidReceipt) {
         return null;
       }
-      store.setState({ isAwaitingConnection: record.hasUnredeemedPurchase });
       throw error;
     }
   }
 
   async function refreshEntitlement() {
-    nextRefreshAt = clock.now() + RETRY_INTERVAL_MS;
+    scheduleRefresh(RETRY_INTERVAL_MS);
     const document = await connection.request(() => backend.fetchEntitlement());
-    if (!record.hasUnredeemedPurchase) {
+    if (record.purchaseStage === null) {
       await saveVerifiedEntitlement(document);
       // Redeeming without being asked would let a sixth phone evict the other five in turn.
       if (!document) {
@@ -72,34 +86,44 @@ export function createEntitlementService({ billing, backend, connection, secureS
       }
     }
     // The current receipt tells the server of a renewal or a refund.
-    nextRefreshAt = clock.now() + RETRY_INTERVAL_MS;
+    scheduleRefresh(RETRY_INTERVAL_MS);
     const owned = await pTimeout(billing.getEntitlement(), { milliseconds: BILLING_TIMEOUT_MS });
     const redeemed = owned && (await redeemReceipt(owned.receipt));
     await saveVerifiedEntitlement(redeemed ?? document);
   }
 
-  /** Resolves to whether `requestReceipt` gave a receipt. */
+  function shouldRefresh() {
+    const hasPurchase = record.entitlement !== null || record.purchaseStage !== null;
+    const isIdle = runExclusively.activeCount === 0;
+    return (
+      hasPurchase &&
+      isIdle &&
+      connection.isOnline() &&
+      isDue({ ...refreshSchedule, now: clock.now() })
+    );
+  }
+
   async function acquireEntitlement(requestReceipt) {
     // Saved before the store is asked, so a purchase survives the process being killed.
-    await saveRecord({ hasUnredeemedPurchase: true });
-    nextRefreshAt = 0;
+    await saveRecord({ purchaseStage: 'requested' });
+    scheduleRefresh(0);
     const owned = await requestReceipt();
     if (!owned) {
-      return false;
+      return;
     }
+    let document;
     try {
-      const entitlement = await redeemReceipt(owned.receipt);
-      if (!entitlement) {
-        throw new UserError('The store could not confirm this purchase. Try Restore later.');
-      }
-      await saveVerifiedEntitlement(entitlement);
+      document = await redeemReceipt(owned.receipt);
     } catch (error) {
-      // runTick redeems the purchase once the server is reachable.
-      if (!(error instanceof UnavailableError)) {
-        throw error;
-      }
+      // The customer has paid, so this is not their error. runTick redeems the receipt later.
+      logError(error);
+      await saveRecord({ purchaseStage: 'paid' });
+      return;
     }
-    return true;
+    if (!document) {
+      throw new UserError('The store could not confirm this purchase. Try Restore later.');
+    }
+    await saveVerifiedEntitlement(document);
   }
 
   return {
@@ -107,29 +131,26 @@ export function createEntitlementService({ billing, backend, connection, secureS
     getProducts: () => billing.getProducts(),
     refreshEntitlement: () => runExclusively(refreshEntitlement),
 
-    async start() {
-      record = JSON.parse(await secureStore.getItem(STORAGE_KEY)) ?? EMPTY_RECORD;
-      publishStatus();
-    },
+    // An unreadable secure store must not stop the app, and with it SOS, from starting.
+    load: () => runIsolated([loadRecord]),
 
     async purchaseProduct(productId) {
       await runExclusively(acquireEntitlement, () => billing.purchase(productId));
     },
 
     async restorePurchase() {
-      const hasReceipt = await runExclusively(acquireEntitlement, () => billing.restore());
+      await runExclusively(acquireEntitlement, () => billing.restore());
       const { isPaid, isAwaitingConnection } = store.getState();
-      if (!hasReceipt || !(isPaid || isAwaitingConnection)) {
+      if (!isPaid && !isAwaitingConnection) {
         throw new UserError('This store account has no active Trailkin Plus purchase.');
       }
     },
 
     async runTick() {
       publishStatus();
-      const hasPurchase = record.entitlement !== null || record.hasUnredeemedPurchase;
-      if (hasPurchase && clock.now() >= nextRefreshAt && runExclusively.activeCount === 0) {
-        // After a failure the entitlement stays as last verified, and nextRefreshAt is the retry.
-        await runExclusively(refreshEntitlement).catch(() => {});
+      if (shouldRefresh()) {
+        // After a failure the entitlement stays as last verified.
+        await runExclusively(refreshEntitlement).catch(logError);
       }
     },
 

@@ -5,27 +5,27 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_ACTIVE_SHARE_LINK_COUNT } from '../../../functions/contract/limits.js';
 import { shareLinkSchema } from '../../../functions/contract/plusSchemas.js';
 import { REFUSALS } from '../../../functions/contract/refusals.js';
-import { UnavailableError, UserError } from '../../domain/errors.js';
+import { UserError } from '../../domain/errors.js';
+import { explainRequestError } from '../trips/refusalMessages.js';
 
 const MESSAGES_BY_REASON = {
   [REFUSALS.notPaid]: 'Creating a link needs Trailkin Plus. If you have it, restore your purchase.',
-  [REFUSALS.notOrganizer]: 'Only the organizer can share this trip.',
   [REFUSALS.tripNotFound]: 'This trip is not online yet. Try again in a moment.',
   [REFUSALS.shareWindowClosed]: 'This trip ended more than 24 hours ago.',
   [REFUSALS.tooManyShareLinks]: `A trip can have ${MAX_ACTIVE_SHARE_LINK_COUNT} active links. Revoke one first.`,
 };
 
 function toUserError(error, offlineMessage) {
-  const message =
-    error instanceof UnavailableError ? offlineMessage : MESSAGES_BY_REASON[error.reason];
-  return message ? new UserError(message, { cause: error }) : error;
+  const message = MESSAGES_BY_REASON[error.reason];
+  return message
+    ? new UserError(message, { cause: error })
+    : explainRequestError(error, { offlineMessage });
 }
 
 /** Nothing here is queued: a link is shown as created or revoked only once the server says so. */
 export function createShareLinkService({ backend, connection, random }) {
   const store = createStore(() => ({ linksByTripId: {} }));
-  // A request that timed out may have committed, so its retry must use the same link id.
-  const unconfirmedLinkIds = new Map();
+  const linkIdsByRequest = new Map();
 
   function parseLink(document) {
     const link = v.parse(shareLinkSchema, document);
@@ -38,8 +38,22 @@ export function createShareLinkService({ backend, connection, random }) {
     }));
   }
 
-  function getOtherLinks({ id, tripId }) {
-    return (store.getState().linksByTripId[tripId] ?? []).filter((link) => link.id !== id);
+  function getLinks(tripId) {
+    return store.getState().linksByTripId[tripId] ?? [];
+  }
+
+  function saveLink(link) {
+    setLinks(link.tripId, [link, ...getLinks(link.tripId).filter(({ id }) => id !== link.id)]);
+  }
+
+  /** A request that timed out may have committed, so its id is reused until its link is known. */
+  function chooseLinkId(tripId, durationMs) {
+    const requestKey = `${tripId}/${durationMs}`;
+    const previousId = linkIdsByRequest.get(requestKey);
+    if (!previousId || getLinks(tripId).some(({ id }) => id === previousId)) {
+      linkIdsByRequest.set(requestKey, random.createUuid());
+    }
+    return linkIdsByRequest.get(requestKey);
   }
 
   return {
@@ -56,17 +70,14 @@ export function createShareLinkService({ backend, connection, random }) {
 
     /** With a null `durationMs` the link lasts until 24 hours after the trip ends. */
     async createLink(tripId, durationMs) {
-      const requestKey = `${tripId}/${durationMs}`;
-      const linkId = unconfirmedLinkIds.get(requestKey) ?? random.createUuid();
-      unconfirmedLinkIds.set(requestKey, linkId);
+      const linkId = chooseLinkId(tripId, durationMs);
       try {
         const result = await connection.callFunction('createShareLink', {
           linkId,
           tripId,
           durationMs,
         });
-        unconfirmedLinkIds.delete(requestKey);
-        setLinks(tripId, [parseLink(result.link), ...getOtherLinks(result.link)]);
+        saveLink(parseLink(result.link));
       } catch (error) {
         throw toUserError(error, 'Creating a link needs a connection.');
       }
@@ -74,15 +85,17 @@ export function createShareLinkService({ backend, connection, random }) {
 
     async revokeLink(link) {
       try {
-        await connection.callFunction('revokeShareLink', { linkId: link.id });
-        setLinks(link.tripId, getOtherLinks(link));
+        const { serverTime } = await connection.callFunction('revokeShareLink', {
+          linkId: link.id,
+        });
+        saveLink({ ...link, revokedAt: serverTime });
       } catch (error) {
         throw toUserError(error, 'Revoking needs a connection. The link may still be active.');
       }
     },
 
     eraseData() {
-      unconfirmedLinkIds.clear();
+      linkIdsByRequest.clear();
       store.setState(store.getInitialState());
     },
   };
