@@ -15,6 +15,7 @@ import { createTileService } from './map/tileService.js';
 import { createNearbyIntake } from './nearby/nearbyIntake.js';
 import { createNearbyService } from './nearby/nearbyService.js';
 import { createEntitlementService } from './plus/entitlementService.js';
+import { createHistoryService } from './plus/historyService.js';
 import { createMapPackageService } from './plus/mapPackageService.js';
 import { createShareLinkService } from './plus/shareLinkService.js';
 import { createProfileService } from './profileService.js';
@@ -190,6 +191,7 @@ export function createServices({
     clock,
   });
   const shareLinks = createShareLinkService({ backend, connection, random });
+  const history = createHistoryService({ storage, settings, trips, routes, alerts });
   const mapPackages = createMapPackageService({
     storage,
     mapFiles,
@@ -289,6 +291,7 @@ export function createServices({
     device,
     entitlement,
     health: healthSamples,
+    history,
     mapPackages,
     membership,
     notificationResponses,
