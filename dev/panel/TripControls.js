@@ -1,0 +1,44 @@
+import { useStore } from 'zustand';
+
+import { ButtonRow } from './ButtonRow.js';
+import { ConnectionChoice } from './ConnectionChoice.js';
+import { HikerControls } from './HikerControls.js';
+import { MovementChoice } from './MovementChoice.js';
+import { PanelButton } from './PanelButton.js';
+import { PanelSection } from './PanelSection.js';
+import { PanelText } from './PanelText.js';
+import { showToast } from './toast.js';
+
+export function TripControls({ session }) {
+  const hikers = useStore(session.hikers.store, (state) => state.hikers);
+  const currentTripId = useStore(session.services.trips.store, (state) => state.currentTripId);
+
+  async function createInvitation() {
+    const joinCode = await session.scenarios.createInvitation();
+    showToast({ title: `Join code ${joinCode}`, body: 'Enter it under Join with code' });
+  }
+
+  return (
+    <>
+      <PanelSection title="This phone">
+        {!session.hasRealSensors && <MovementChoice walker={session.walker} />}
+        <ConnectionChoice backend={session.backend} />
+      </PanelSection>
+      <PanelSection title="Simulated hikers">
+        <PanelText>
+          On the sample trip, Off route raises an alert within a minute. Stopped and No GPS take
+          five minutes.
+        </PanelText>
+        <ButtonRow>
+          <PanelButton label="Add a hiker" onPress={session.scenarios.addHiker} />
+          {!currentTripId && (
+            <PanelButton label="Get invited to a trip" onPress={createInvitation} />
+          )}
+        </ButtonRow>
+      </PanelSection>
+      {hikers.map((hiker) => (
+        <HikerControls key={hiker.memberId} hiker={hiker} onLeft={session.hikers.removeHiker} />
+      ))}
+    </>
+  );
+}
