@@ -14,6 +14,7 @@ const ES_MODULE_PACKAGES = [
 ];
 const REACT_NATIVE_PACKAGES = [
   '(jest-)?react-native',
+  '@?firebase',
   '@kingstinct',
   '@react-native',
   '@react-navigation',
@@ -37,6 +38,7 @@ const nodeProject = {
 };
 
 const reactNativeProject = {
+  transform: { '\\.mjs$': 'babel-jest' },
   transform: { '\\.mbtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
   transformIgnorePatterns: getTransformIgnorePatterns([
     ...ES_MODULE_PACKAGES,
@@ -74,7 +76,12 @@ export default {
       displayName: 'emulator',
       testMatch: ['<rootDir>/tests/{functions,integration,rules}/**/*.test.js'],
     },
-    { ...nodeProject, displayName: 'e2e', testMatch: ['<rootDir>/tests/e2e/**/*.test.js'] },
+    {
+      ...nodeProject,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/tests/e2e/**/*.test.js'],
+      setupFilesAfterEnv: ['<rootDir>/tests/e2e/support/setUp.js'],
+    },
     { ...nodeProject, displayName: 'corpus', testMatch: ['<rootDir>/tests/corpus/**/*.test.js'] },
   ],
 };
