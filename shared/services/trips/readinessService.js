@@ -20,7 +20,10 @@ export function createReadinessService({
     const previous = trip.readinessByMemberId[memberId];
     const { joinedAt } = findMember(trip, memberId);
     const isMapRequired = entitlement.store.getState().isPaid;
-    const isRouteCovered = mapPackages.store.getState().isCoveredByTripId[trip.id] === true;
+    // Coverage is computed after start-up. Until then the last result stands.
+    const wasRouteCovered = trip.routeSummary !== null && previous?.items.map_offline === true;
+    const isRouteCovered =
+      mapPackages.store.getState().isCoveredByTripId[trip.id] ?? wasRouteCovered;
     const items = getReadinessItems({ trip, device: device.store.getState(), isRouteCovered });
     // Leaving drops an unsent document, so one from before a rejoin may not be on the server.
     const isCurrent =
