@@ -2,7 +2,7 @@ import { MAX_GPX_BYTES } from '../../functions/contract/limits.js';
 import { UserError } from './errors.js';
 import { formatBytes } from './format.js';
 import { parseGpxDocument, parseXml } from './gpxDocument.js';
-import { parsePoint, readPoints, removeCommentsAndCdata } from './gpxPoints.js';
+import { parsePoint, readPoints } from './gpxPoints.js';
 import { flattenSegments, getTotalLengthM } from './routeSegments.js';
 
 const ROUTE_POINT_START_PATTERN = /<(?:[\w.-]+:)?rtept/;
@@ -35,7 +35,7 @@ function readTracks({ trk: tracks = [] }) {
 
 /** Parses the children of a `rte` element that precede its first point. */
 function parseRouteHeader(route) {
-  const [header] = removeCommentsAndCdata(getText(route)).split(ROUTE_POINT_START_PATTERN, 1);
+  const [header] = getText(route).split(ROUTE_POINT_START_PATTERN, 1);
   return parseXml(header);
 }
 

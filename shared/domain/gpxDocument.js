@@ -6,12 +6,13 @@ import { UserError } from './errors.js';
 import { formatCount } from './format.js';
 
 const MAX_NESTING_DEPTH = 100;
-/** Counts the elements that become objects, which track and route points do not. */
-const MAX_ELEMENT_COUNT = 200_000;
+/** Counts parsed elements and attributes, which excludes those of track and route points. */
+const MAX_NODE_COUNT = 200_000;
 /** The parser appends text one character at a time, at about 30 bytes of heap each. */
 const MAX_TEXT_LENGTH = 2_000_000;
 const MAX_TRAILER_LENGTH = 4096;
 
+const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?(?:-->|$)|<!\[CDATA\[([^]*?)(?:\]\]>|$)/g;
 const ROOT_START_PATTERN = /<(?:[\w.-]+:)?gpx[\s/>]/;
 const ROOT_END_PATTERN = /<\/(?:[\w.-]+:)?gpx\s*>|<(?:[\w.-]+:)?gpx(?:\s[^<>]*)?\/>/;
 
@@ -31,6 +32,13 @@ const PARSER_OPTIONS = {
   stopNodes: ['gpx.trk.trkseg', 'gpx.rte'],
 };
 
+/** Returns equivalent XML in which every `<` starts a tag. */
+function removeCommentsAndCdata(xml) {
+  return xml.replace(COMMENT_OR_CDATA_PATTERN, (match, cdata = '') =>
+    cdata.replaceAll('&', '&amp;').replaceAll('<', '&lt;'),
+  );
+}
+
 function checkTextLengths(xml) {
   let startIndex = 0;
   while (xml.length - startIndex > MAX_TEXT_LENGTH) {
@@ -45,11 +53,11 @@ function checkTextLengths(xml) {
 
 /** Returns a tree in which children are arrays, text is `#text` and attributes start with `@_`. */
 export function parseXml(xml) {
-  let elementCount = 0;
-  function checkElement(tagName, path) {
-    elementCount += 1;
-    if (elementCount > MAX_ELEMENT_COUNT) {
-      const limit = formatCount(MAX_ELEMENT_COUNT, 'entry', 'entries');
+  let nodeCount = 0;
+  function checkElement(tagName, path, attributes = {}) {
+    nodeCount += 1 + Object.keys(attributes).length;
+    if (nodeCount > MAX_NODE_COUNT) {
+      const limit = formatCount(MAX_NODE_COUNT, 'entry', 'entries');
       throw new UserError(
         `This GPX file has over ${limit} besides its route. Export only the route.`,
       );
@@ -74,7 +82,8 @@ export function parseXml(xml) {
 /** Returns the `gpx` element of a complete GPX file, or throws a UserError that names the cause. */
 export function parseGpxDocument(bytes) {
   if (bytes.length === 0) throw new UserError('This file is empty.');
-  const xml = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' })).decode(bytes);
+  const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
+  const xml = removeCommentsAndCdata(decoder.decode(bytes));
 
   const rootIndex = xml.search(ROOT_START_PATTERN);
   if (rootIndex === -1) throw new UserError(NOT_GPX_MESSAGE);

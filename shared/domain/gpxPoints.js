@@ -5,7 +5,6 @@ import { DAMAGED_FILE_MESSAGE } from './gpxDocument.js';
 const MIN_ELEVATION_M = -500;
 const MAX_ELEVATION_M = 9000;
 
-const COMMENT_OR_CDATA_PATTERN = /<!--[^]*?-->|<!\[CDATA\[([^]*?)\]\]>/g;
 /** Captures either what follows a point's tag name, up to the next tag, or the text of an elevation. */
 const POINT_OR_ELEVATION_PATTERN =
   /<(?:[\w.-]+:)?(?:(?:trkpt|rtept|rpt)([\s/>][^<]*)|ele(?:\s[^<>]*)?>([^<]*))/g;
@@ -35,19 +34,11 @@ export function parsePoint(latText = '', lonText = '') {
   };
 }
 
-/** Returns equivalent XML in which every `<` starts a tag. */
-export function removeCommentsAndCdata(xml) {
-  return xml.replace(COMMENT_OR_CDATA_PATTERN, (match, cdata = '') =>
-    cdata.replaceAll('&', '&amp;').replaceAll('<', '&lt;'),
-  );
-}
-
 /**
  * Returns the { lat, lon, ele? } points in the content of a `trkseg` or `rte` element, including
  * Garmin's `rpt` shaping points. An element tree of a 30 MB track would not fit a phone's heap.
  */
-export function readPoints(xml) {
-  const content = removeCommentsAndCdata(xml);
+export function readPoints(content) {
   const points = [];
   let point = null;
   for (const match of content.matchAll(POINT_OR_ELEVATION_PATTERN)) {

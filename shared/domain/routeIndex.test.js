@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createPoint, createRoute } from '../../tests/support/geoFixtures.js';
 import { createRouteIndex, findRouteMatches, getDistanceToRouteM } from './routeIndex.js';
