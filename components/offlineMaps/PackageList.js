@@ -10,7 +10,8 @@ import { Section } from '../ui/Section.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 import { PackageRow } from './PackageRow.js';
 
-export function PackageList() {
+/** With `onUnlock`, the packages are shown locked and a tap on one calls it. */
+export function PackageList({ onUnlock }) {
   const { mapPackages } = useServices();
   const packages = useServiceState('mapPackages', (state) => state.packages);
   const [shownPackage, setShownPackage] = useState(null);
@@ -34,7 +35,8 @@ export function PackageList() {
               <PackageRow
                 key={mapPackage.id}
                 mapPackage={mapPackage}
-                onShow={setShownPackage}
+                isLocked={Boolean(onUnlock)}
+                onPress={onUnlock ?? setShownPackage}
                 onDelete={setPackageToDelete}
               />
             ))}

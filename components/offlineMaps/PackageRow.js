@@ -9,19 +9,15 @@ import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
-export function PackageRow({ mapPackage, onShow, onDelete }) {
+export function PackageRow({ mapPackage, isLocked, onPress, onDelete }) {
   const { name, sizeBytes, format, minZoom, maxZoom, bounds } = mapPackage;
   const zoomRange = minZoom === maxZoom ? minZoom : `${minZoom}–${maxZoom}`;
   const kind = format === 'pbf' ? 'Vector' : 'Raster';
 
   return (
     <View style={styles.row}>
-      <Touchable
-        accessibilityHint="Shows this map"
-        onPress={() => onShow(mapPackage)}
-        style={styles.summary}
-      >
-        <Icon name="map-outline" color="action" />
+      <Touchable onPress={() => onPress(mapPackage)} style={styles.summary}>
+        {isLocked ? <Icon name="lock-outline" /> : <Icon name="map-outline" color="action" />}
         <View style={styles.texts}>
           <Text variant="label">{name}</Text>
           <Text variant="metadata">{`${formatBytes(sizeBytes)} · ${kind} · Zoom ${zoomRange}`}</Text>

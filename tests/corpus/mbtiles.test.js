@@ -1,21 +1,28 @@
-import { readPackageMetadata } from '../../shared/data/mbtiles.js';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { ensureTileIndex, readPackageMetadata } from '../../shared/data/mbtiles.js';
 import { getVectorSchema } from '../../shared/domain/mapPackage.js';
-import { createPickedFile } from '../support/mapFixtures.js';
-import { createNodeMapFiles } from '../support/nodeMapFiles.js';
+import { openTestDatabase } from '../support/openTestDatabase.js';
 import { readTestFile, readTestJson } from './testData.js';
 
 const manifest = readTestJson('mbtiles', 'manifest.json');
+const copyDirectory = mkdtempSync(path.join(tmpdir(), 'trailkin-corpus-'));
 
-/** Reads a copy, because opening a package in WAL mode writes beside it. */
+afterAll(() => rmSync(copyDirectory, { recursive: true }));
+
+/** Inspects and indexes a copy, as an import does. */
 async function readCorpusMetadata(fileName) {
-  const mapFiles = createNodeMapFiles();
-  await mapFiles.copyPackage(fileName, createPickedFile(readTestFile('mbtiles', fileName)));
-  const database = await mapFiles.openPackage(fileName);
+  const copyPath = path.join(copyDirectory, fileName);
+  writeFileSync(copyPath, readTestFile('mbtiles', fileName));
+  const database = openTestDatabase(copyPath);
   try {
-    return await readPackageMetadata(database);
+    const metadata = await readPackageMetadata(database);
+    await ensureTileIndex(database);
+    return metadata;
   } finally {
     await database.closeAsync();
-    await mapFiles.deletePackage(fileName);
   }
 }
 

@@ -18,7 +18,7 @@ test.each([
   ['grindel', 'Grindelwald', 'Switzerland'],
   ['zurich', 'Zürich', 'Switzerland'],
   ['TROMSO ', 'Tromsø', 'Norway'],
-  ['st. moritz', 'Saint Moritz', 'Switzerland'],
+  ['Sankt Moritz', 'St. Moritz', 'Switzerland'],
   ['partenkirchen', 'Garmisch-Partenkirchen', 'Germany'],
   ['te anau', 'Te Anau', 'New Zealand'],
   ['new yo', 'New York City', 'NY, United States'],

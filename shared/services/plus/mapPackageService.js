@@ -162,18 +162,21 @@ export function createMapPackageService({
       await loadPackages();
       // A file system error must not keep tracking and SOS from starting.
       await deleteOrphanFiles().catch(logError);
-      await publishPackages();
     },
 
-    subscribe: () => [
-      entitlement.store.subscribe((state, previousState) => {
-        if (state.isPaid !== previousState.isPaid) publishPackages();
-      }),
-      trips.store.subscribe((state, previousState) => {
-        const revisions = getRouteRevisionsByTripId(state);
-        if (!isEqual(revisions, getRouteRevisionsByTripId(previousState))) refreshCoverage();
-      }),
-    ],
+    subscribe() {
+      // The entitlement has loaded by now. The app starts without waiting for the coverage.
+      publishPackages();
+      return [
+        entitlement.store.subscribe((state, previousState) => {
+          if (state.isPaid !== previousState.isPaid) publishPackages();
+        }),
+        trips.store.subscribe((state, previousState) => {
+          const revisions = getRouteRevisionsByTripId(state);
+          if (!isEqual(revisions, getRouteRevisionsByTripId(previousState))) refreshCoverage();
+        }),
+      ];
+    },
 
     importPackage(pickedFile) {
       return addPackage({

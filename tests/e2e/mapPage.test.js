@@ -1,0 +1,139 @@
+import { MINUTE_MS } from '../../functions/contract/time.js';
+import { createDrawnRoute } from '../../shared/domain/route.js';
+import {
+  createPoint,
+  createPosition,
+  createRoute,
+  createWalk,
+  ORIGIN,
+  START_MS,
+} from '../support/geoFixtures.js';
+import { openMapPage } from './support/mapPage.js';
+
+const HTML_NAME = `<b>"O'Neil"</b>`;
+
+function createMember(label, position = createPosition()) {
+  return { memberId: label, label, color: '#3D4FE6', position };
+}
+
+test('lets each of twelve members in one spot be selected', async () => {
+  const labels = [...'ABCDEFGHIJKL'].map((letter) => `Hiker ${letter}`);
+  const map = await openMapPage({ members: labels.map((label) => createMember(label)) });
+
+  for (const label of labels) await map.getButton(label).click();
+
+  const events = await map.getEvents('memberSelected');
+  expect(events.map(({ memberId }) => memberId)).toEqual(labels);
+});
+
+test('shows HTML in member and waypoint names as text', async () => {
+  const waypoints = [createPoint({ eastM: 1500, name: HTML_NAME })];
+  const route = { ...createRoute([{ eastM: 0 }, { eastM: 3000 }]), waypoints };
+
+  const { page } = await openMapPage({ route, members: [createMember(HTML_NAME)] });
+
+  expect(await page.getByText(HTML_NAME, { exact: true }).count()).toBe(2);
+});
+
+test('marks a member as stale when only the time advances', async () => {
+  const map = await openMapPage({ members: [createMember('Ben')] });
+
+  await map.updateMap({ timeMs: START_MS + 7 * MINUTE_MS });
+
+  await expect(map.getButton('Ben, last seen 7 min ago')).toBeVisible();
+});
+
+test('keeps a member in view until the user moves the map', async () => {
+  const map = await openMapPage({ members: [createMember('Ana'), createMember('Ben')] });
+
+  await map.updateMap({
+    members: [createMember('Ana'), createMember('Ben', createPosition({ eastM: 5000 }))],
+  });
+
+  expect((await map.getButton('Ben').boundingBox()).x).toBeLessThan(390);
+});
+
+test('does not move a map that the user has panned', async () => {
+  const members = [createMember('Ana'), createMember('Ben', createPosition({ eastM: 400 }))];
+  const map = await openMapPage({ members });
+  await map.dragPointer({ x: 200, y: 60 }, { x: 240, y: 90 });
+  const boxAfterPan = await map.getButton('Ana').boundingBox();
+
+  await map.updateMap({
+    members: [createMember('Ana'), createMember('Ben', createPosition({ eastM: 5000 }))],
+    route: createRoute([{ eastM: 0 }, { eastM: 9000 }]),
+  });
+
+  expect(await map.getButton('Ana').boundingBox()).toEqual(boxAfterPan);
+});
+
+test('draws a route across the antimeridian at hiking scale', async () => {
+  const route = createDrawnRoute([
+    { lat: -16.8, lon: 179.99 },
+    { lat: -16.8, lon: -179.99 },
+  ]);
+
+  const { page } = await openMapPage({ route });
+
+  expect(await page.locator('.scale-bar').textContent()).toBe('1 km');
+});
+
+test('draws the corridor deviationM wide on each side of the route', async () => {
+  const route = createRoute([{ eastM: 0 }, { eastM: 3000 }]);
+
+  const { page } = await openMapPage({ route, deviationM: 150 });
+
+  const widthToLengthRatio = await page
+    .locator('.route-corridor')
+    .evaluate((path) => path.getAttribute('stroke-width') / path.getTotalLength());
+  expect(widthToLengthRatio).toBeCloseTo(300 / 3000, 2);
+});
+
+test('says at hiking zoom that terrain and water are not shown', async () => {
+  const { page } = await openMapPage({ members: [createMember('Ana')] });
+
+  await expect(page.getByText('Terrain and water not shown')).toBeVisible();
+});
+
+test('draws a replayed track up to timeMs, without its gap', async () => {
+  const positions = [
+    ...createWalk({ fromS: 0, toS: 600, eastM: 0, speedMPerS: 1 }),
+    ...createWalk({ fromS: 2400, toS: 3000, eastM: 2400, speedMPerS: 1 }),
+  ];
+
+  const { page } = await openMapPage({
+    route: createRoute([{ eastM: 0 }, { eastM: 3000 }]),
+    members: [createMember('Ana', null)],
+    tracks: [{ memberId: 'Ana', positions }],
+    timeMs: createPosition({ elapsedS: 2700 }).recordedAt,
+  });
+
+  const sumLengthsPx = (paths) => paths.reduce((sum, path) => sum + path.getTotalLength(), 0);
+  const trackPx = await page.locator('.track-line[stroke-opacity="1"]').evaluateAll(sumLengthsPx);
+  const routePx = await page.locator('.route-corridor').evaluateAll(sumLengthsPx);
+  expect(trackPx / routePx).toBeCloseTo((600 + 300) / 3000, 1);
+});
+
+test('shows no pin in a replay before its alert is raised', async () => {
+  const pin = { ...ORIGIN, memberId: 'Ana', type: 'sos', resolvedAt: null };
+
+  const map = await openMapPage({
+    tracks: [{ memberId: 'Ana', positions: [createPosition()] }],
+    alerts: [
+      { ...pin, id: 'earlier', title: 'Earlier', raisedAt: START_MS },
+      { ...pin, id: 'later', title: 'Later', raisedAt: START_MS + MINUTE_MS },
+    ],
+  });
+
+  expect(await map.getButton('Alert:').getAttribute('aria-label')).toBe('Alert: Earlier');
+});
+
+test('reports a dragged waypoint as moved', async () => {
+  const map = await openMapPage({ drawnPoints: [ORIGIN], focus: { key: 1, ...ORIGIN } });
+
+  await map.dragPointer({ x: 195, y: 170 }, { x: 295, y: 170 });
+
+  expect(await map.getEvents('pointMoved')).toMatchObject([
+    { index: 0, point: { lon: expect.closeTo(ORIGIN.lon + 0.0043, 3) } },
+  ]);
+});
