@@ -6,7 +6,7 @@ import { splitTrackAtGaps } from '../track.js';
 
 /** Control characters, lone surrogates and noncharacters, which XML cannot carry even escaped. */
 const NON_XML_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}\uFFFE\uFFFF]/gu;
-const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu;
 
 function formatName(name) {
   return `<name>${escape(name.replace(NON_XML_CHARACTER_PATTERN, ' '))}</name>`;
