@@ -4,7 +4,7 @@ import { RefusedError, UnavailableError } from '../../shared/domain/errors.js';
 
 /** Wraps a backend, real or in memory, and injects network and server faults on demand. */
 export function createFaultyBackend(backend) {
-  const store = createStore(() => ({ isReachable: true, latencyMs: 0 }));
+  const store = createStore(() => ({ isReachable: true, isStreamDead: false, latencyMs: 0 }));
   let shouldRefuseWrite = null;
   let timeoutMode = null;
   let lateRequests = [];
@@ -52,8 +52,8 @@ export function createFaultyBackend(backend) {
       onError(error);
     }
 
-    function updateSubscription({ isReachable }) {
-      if (isReachable) unsubscribe ??= subscribe(handleError);
+    function updateSubscription({ isReachable, isStreamDead }) {
+      if (isReachable && !isStreamDead) unsubscribe ??= subscribe(handleError);
       else closeSubscription();
     }
 
@@ -82,6 +82,10 @@ export function createFaultyBackend(backend) {
       lateRequests = [];
       await backend.signOut();
     },
+    async reconnect() {
+      if (store.getState().isStreamDead) store.setState({ isStreamDead: false });
+      await backend.reconnect();
+    },
     callFunction: (name, data) => sendMutation(() => backend.callFunction(name, data)),
     commitWrites: (writes) =>
       sendMutation(async () => {
@@ -108,6 +112,8 @@ export function createFaultyBackend(backend) {
     },
 
     setIsReachable: (isReachable) => store.setState({ isReachable }),
+    /** Silences the listeners until the next `reconnect`, while requests still succeed. */
+    killStream: () => store.setState({ isStreamDead: true }),
     /** Delays each request by `latencyMs` of real time. */
     setLatencyMs: (latencyMs) => store.setState({ latencyMs }),
     /** Refuses each batch that holds a write for which `predicate(write)` is true. Null resets. */

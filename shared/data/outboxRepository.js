@@ -35,14 +35,15 @@ export function listSosRows(database) {
 /** Rows whose backoff is over at `dueAt`. A `failed_at` after `now` means that the clock was set back. */
 export function listDueRows(
   database,
-  { priority, dueAt, now, limit, heldTripIds = [], isNewestFirst },
+  { priority, dueAt, now, limit, skippedSequences, heldTripIds = [], isNewestFirst },
 ) {
   return selectRows(
     database,
     `WHERE priority = ? AND (retry_at <= ? OR failed_at > ?)
+       AND sequence NOT IN (SELECT value FROM json_each(?))
        AND trip_id NOT IN (SELECT value FROM json_each(?))
      ORDER BY sequence ${isNewestFirst ? 'DESC' : 'ASC'} LIMIT ?`,
-    [priority, dueAt, now, JSON.stringify(heldTripIds), limit],
+    [priority, dueAt, now, JSON.stringify(skippedSequences), JSON.stringify(heldTripIds), limit],
   );
 }
 

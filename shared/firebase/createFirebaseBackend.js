@@ -10,6 +10,7 @@ import { createReads } from './reads.js';
 import { LONG_TIMEOUT_MS } from './requests.js';
 import { createServerTimeSampler } from './serverTimeSampler.js';
 import { createSession } from './session.js';
+import { toDocument } from './snapshots.js';
 import { createWrites } from './writes.js';
 
 const DEFAULT_FUNCTIONS_REGION = 'us-central1';
@@ -52,7 +53,17 @@ export function createFirebaseBackend({
 
   const session = createSession(auth);
   const serverTime = createServerTimeSampler();
-  const { fetchOwnMember, ...reads } = createReads({ firestore: liteFirestore, session });
+  const { fetchOwnMember, ...reads } = createReads({
+    firestore: liteFirestore,
+    session,
+    readSnapshot,
+  });
+
+  function readSnapshot(snapshot) {
+    const document = toDocument(snapshot);
+    if (document) serverTime.sampleDocument(document);
+    return document;
+  }
 
   async function callFunction(name, data) {
     const callable = httpsCallable(functions, name, { timeout: LONG_TIMEOUT_MS });
@@ -65,7 +76,7 @@ export function createFirebaseBackend({
   return {
     ...reads,
     ...createWrites({ firestore: liteFirestore, session, serverTime }),
-    ...createListeners({ firestore: fullFirestore, session, fetchOwnMember }),
+    ...createListeners({ firestore: fullFirestore, session, readSnapshot, fetchOwnMember }),
     callFunction,
     signIn: session.signIn,
     signOut: session.signOut,

@@ -2,7 +2,7 @@ import * as full from 'firebase/firestore';
 
 import { rewindCursor } from '../domain/positionCursor.js';
 import { toBackendError } from './requests.js';
-import { createPositionQuery, toCursor, toDocument } from './snapshots.js';
+import { createPositionQuery, toCursor } from './snapshots.js';
 
 const { collection, disableNetwork, doc, enableNetwork, onSnapshot } = full;
 
@@ -21,7 +21,7 @@ function listenToServer(reference, onNext, onError) {
 
 function listenToDocument(reference, onDocument, onError) {
   function handleSnapshot(snapshot, { isConfirmed }) {
-    if (isConfirmed) onDocument(toDocument(snapshot));
+    if (isConfirmed) onDocument(readSnapshot(snapshot));
   }
   return listenToServer(reference, handleSnapshot, onError);
 }
@@ -43,7 +43,7 @@ function listenToQuery(documentQuery, onChanges, onError) {
 }
 
 /** Listeners are the only use of the full SDK. An error ends its subscription. */
-export function createListeners({ firestore, session, fetchOwnMember }) {
+export function createListeners({ firestore, session, readSnapshot, fetchOwnMember }) {
   function subscribeToTrip(tripId, handlers) {
     const trip = doc(firestore, 'trips', tripId);
     const members = collection(trip, 'members');
@@ -63,13 +63,13 @@ export function createListeners({ firestore, session, fetchOwnMember }) {
     }
 
     function listenToChanges(collectionName, onDocuments) {
-      const onChanges = (snapshots) => onDocuments(snapshots.map(toDocument));
+      const onChanges = (snapshots) => onDocuments(snapshots.map(readSnapshot));
       return listenToQuery(collection(trip, collectionName), onChanges, handleError);
     }
 
     function startListeners(uid) {
       if (isCancelled) return;
-      const onMemberChanges = (_, { docs }) => handlers.onMembers(docs.map(toDocument));
+      const onMemberChanges = (_, { docs }) => handlers.onMembers(docs.map(readSnapshot));
       unsubscribeFunctions = [
         listenToDocument(trip, handlers.onTrip, handleError),
         listenToDocument(doc(members, uid), handlers.onOwnMember, handleError),
@@ -104,7 +104,7 @@ export function createListeners({ firestore, session, fetchOwnMember }) {
         unsubscribe();
         unsubscribe = listenFromCursor(rewindCursor(cursor));
       }
-      onPositions({ positions: snapshots.map(toDocument), cursor });
+      onPositions({ positions: snapshots.map(readSnapshot), cursor });
     }
 
     return () => unsubscribe();

@@ -1,14 +1,14 @@
 import * as lite from 'firebase/firestore/lite';
 
 import { LONG_TIMEOUT_MS } from './requests.js';
-import { createPositionQuery, toCursor, toDocument } from './snapshots.js';
+import { createPositionQuery, toCursor } from './snapshots.js';
 
 const { collection, doc, getDoc, getDocs, limit, orderBy, query, where } = lite;
 
 const POSITION_PAGE_SIZE = 500;
 
 /** One-time reads. The lite SDK sends each as a plain request and never answers from a cache. */
-export function createReads({ firestore, session }) {
+export function createReads({ firestore, session, readSnapshot }) {
   async function fetchSnapshots(documentQuery, timeoutMs) {
     const { docs } = await session.sendRequest(() => getDocs(documentQuery), timeoutMs);
     return docs;
@@ -18,7 +18,7 @@ export function createReads({ firestore, session }) {
     const snapshot = await session.sendRequest((uid) =>
       getDoc(doc(firestore, collectionPath, uid)),
     );
-    return toDocument(snapshot);
+    return readSnapshot(snapshot);
   }
 
   async function fetchNewestPositions(tripId, { memberIds, notAfter }) {
@@ -34,7 +34,7 @@ export function createReads({ firestore, session }) {
     const snapshotLists = await Promise.all(
       queries.map((memberQuery) => fetchSnapshots(memberQuery, LONG_TIMEOUT_MS)),
     );
-    return snapshotLists.flat().map(toDocument);
+    return snapshotLists.flat().map(readSnapshot);
   }
 
   async function fetchPositionPage(tripId, cursor) {
@@ -42,7 +42,7 @@ export function createReads({ firestore, session }) {
     const pageQuery = query(positionQuery, limit(POSITION_PAGE_SIZE));
     const snapshots = await fetchSnapshots(pageQuery, LONG_TIMEOUT_MS);
     return {
-      positions: snapshots.map(toDocument),
+      positions: snapshots.map(readSnapshot),
       cursor: snapshots.length > 0 ? toCursor(snapshots.at(-1)) : cursor,
       hasMore: snapshots.length === POSITION_PAGE_SIZE,
     };
@@ -53,7 +53,7 @@ export function createReads({ firestore, session }) {
     const { docs } = await session.sendRequest((uid) =>
       getDocs(query(tripLinks, where('ownerUid', '==', uid))),
     );
-    return docs.map(toDocument);
+    return docs.map(readSnapshot);
   }
 
   return {

@@ -8,6 +8,10 @@ export function createServerTimeSampler() {
   const listeners = new Set();
   let readTimeSinceSample = null;
 
+  function publishSample(sample) {
+    listeners.forEach((listener) => listener(sample));
+  }
+
   return {
     /** Call before a request. Call the result with the server time that the request yields. */
     startSample() {
@@ -16,8 +20,12 @@ export function createServerTimeSampler() {
         const { elapsedMs, jumpMs } = readRequestTime();
         if (jumpMs !== 0) return;
         readTimeSinceSample = startStopwatch();
-        listeners.forEach((listener) => listener({ serverTimeMs, maxAgeMs: elapsedMs }));
+        publishSample({ serverTimeMs, maxAgeMs: elapsedMs });
       };
+    },
+    /** A document's `receivedAt` has passed, which corrects a slow clock on a phone that only reads. */
+    sampleDocument({ receivedAt }) {
+      if (receivedAt) publishSample({ serverTimeMs: receivedAt, maxAgeMs: Infinity });
     },
     isSampleDue() {
       if (readTimeSinceSample === null) return true;

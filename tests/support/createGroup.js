@@ -39,7 +39,7 @@ export async function createGroup({
         clock,
         backend: server.createBackend(),
         displayName,
-        ...getPhoneOptions(index),
+        ...getPhoneOptions(index, { clock, server }),
       }),
     );
   }

@@ -25,13 +25,20 @@ export function createMemoryBackend({ clock, database, functions }) {
     );
   }
 
-  function createPage(positions, cursor) {
-    return { positions, cursor: positions.length ? database.getCursor(positions.at(-1)) : cursor };
+  function publishServerTime(sample = { serverTimeMs: clock.now(), maxAgeMs: 0 }) {
+    serverTimeListeners.forEach((listener) => listener(sample));
   }
 
-  function publishServerTime() {
-    const sample = { serverTimeMs: clock.now(), maxAgeMs: 0 };
-    serverTimeListeners.forEach((listener) => listener(sample));
+  function sampleDocuments(documents) {
+    for (const { receivedAt } of documents) {
+      if (receivedAt) publishServerTime({ serverTimeMs: receivedAt, maxAgeMs: Infinity });
+    }
+    return documents;
+  }
+
+  function createPage(positions, cursor) {
+    sampleDocuments(positions);
+    return { positions, cursor: positions.length ? database.getCursor(positions.at(-1)) : cursor };
   }
 
   /** Delivers the initial changes and all later ones. A denial ends the subscription. */
@@ -65,7 +72,7 @@ export function createMemoryBackend({ clock, database, functions }) {
         if (kind === 'trip') handlers.onTrip(documents.at(-1));
         if (kind === 'route' && documents.length > 0) handlers.onRoute(documents.at(-1));
         if (kind === 'readiness') handlers.onReadiness(documents);
-        if (kind === 'alertEvent') handlers.onAlertEvents(documents);
+        if (kind === 'alertEvent') handlers.onAlertEvents(sampleDocuments(documents));
         if (kind === 'member') {
           if (documents.some(({ id }) => id === uid)) handlers.onOwnMember(getOwnMember());
           handlers.onMembers([...database.getRecord(tripId).members.values()]);
@@ -122,8 +129,8 @@ export function createMemoryBackend({ clock, database, functions }) {
     async fetchNewestPositions(tripId, { memberIds, notAfter }) {
       const positions = readPositions(tripId).filter(({ recordedAt }) => recordedAt <= notAfter);
       const positionsByMemberId = groupBy(positions, 'memberId');
-      return memberIds.flatMap(
-        (memberId) => maxBy(positionsByMemberId[memberId], 'recordedAt') ?? [],
+      return sampleDocuments(
+        memberIds.flatMap((memberId) => maxBy(positionsByMemberId[memberId], 'recordedAt') ?? []),
       );
     },
     async fetchPositionPage(tripId, cursor) {

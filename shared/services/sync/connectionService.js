@@ -12,6 +12,7 @@ const HEARTBEAT_INTERVAL_MS = 2.5 * MINUTE_MS;
 export function createConnectionService({ backend, network, settings, clock }) {
   const store = createStore(() => ({ status: 'connecting', uid: null }));
   let failureCount = 0;
+  let answerCount = 0;
   let lastOutcomeAt = -Infinity;
   let pendingPing = null;
   let isStopped = false;
@@ -23,6 +24,7 @@ export function createConnectionService({ backend, network, settings, clock }) {
 
   function recordOutcome({ hasAnswered }) {
     failureCount = hasAnswered ? 0 : failureCount + 1;
+    if (hasAnswered) answerCount += 1;
     lastOutcomeAt = clock.now();
     setIfChanged({ status: hasAnswered ? 'online' : 'offline' });
   }
@@ -43,13 +45,16 @@ export function createConnectionService({ backend, network, settings, clock }) {
   }
 
   async function request(sendRequest) {
+    const initialAnswerCount = answerCount;
     try {
       await signIn();
       const result = await sendRequest();
       recordOutcome({ hasAnswered: true });
       return result;
     } catch (error) {
-      recordOutcome({ hasAnswered: error instanceof RefusedError });
+      const hasAnswered = error instanceof RefusedError;
+      // A request sent during an outage can time out after a later one has succeeded.
+      if (hasAnswered || answerCount === initialAnswerCount) recordOutcome({ hasAnswered });
       throw error;
     }
   }

@@ -77,24 +77,35 @@ export function createOutboxSender({
   }
 
   async function selectNextRows(database, { startedAt }) {
-    const dueTimes = { dueAt: startedAt, now: clock.now() };
+    const skippedSequences = outbox.listSkippedSequences(startedAt);
+    const dueQuery = { dueAt: startedAt, now: clock.now(), skippedSequences };
     const changes = await listDueRows(database, {
-      ...dueTimes,
+      ...dueQuery,
       priority: PRIORITIES.change,
       limit: 1,
     });
     if (changes.length > 0) return changes;
 
-    const query = { ...dueTimes, priority: PRIORITIES.position, heldTripIds: getHeldTripIds() };
+    const query = { ...dueQuery, priority: PRIORITIES.position, heldTripIds: getHeldTripIds() };
     const [newest] = await listDueRows(database, { ...query, limit: 1, isNewestFirst: true });
     if (!newest) return [];
     if (newest.sequence > newestSentSequence) return [newest];
     return listDueRows(database, { ...query, limit: MAX_BATCH_SIZE });
   }
 
+  /** `deleteObsoleteRows` applies the same bounds to the rows in SQLite. */
+  function isAcceptablePosition({ tripId, data: { recordedAt } }) {
+    const { startedAt, endedAt, hasLostAccess } = trips.getTrip(tripId);
+    return !hasLostAccess && recordedAt >= startedAt && recordedAt <= (endedAt ?? Infinity);
+  }
+
   async function sendMemoryRows() {
-    const rows = outbox.listMemoryRows().filter((row) => row.priority !== PRIORITIES.sos);
-    for (const row of rows.reverse()) await sendRows([row]);
+    for (const row of outbox.listMemoryRows(PRIORITIES.change)) await sendRows([row]);
+    const heldTripIds = getHeldTripIds();
+    const positionRows = outbox
+      .listMemoryRows(PRIORITIES.position)
+      .filter((row) => !heldTripIds.includes(row.tripId) && isAcceptablePosition(row));
+    for (const rows of chunk(positionRows.reverse(), MAX_BATCH_SIZE)) await sendRows(rows);
   }
 
   // A row postponed during a flush waits for the next, so slow failures cannot starve other rows.

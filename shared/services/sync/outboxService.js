@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { MINUTE_MS } from '../../../functions/contract/time.js';
+import { MAX_DATE_MS, MINUTE_MS } from '../../../functions/contract/time.js';
 import {
   countOutboxRows,
   deleteOutboxRows,
@@ -17,9 +17,25 @@ export function createOutboxService({ storage, clock }) {
   const store = createStore(() => ({ pendingCount: 0, enqueueCount: 0 }));
   // Rows to send that are not in SQLite: repeats of an SOS, and rows that a full disk refused.
   const memoryRowsByKey = new Map();
+  // Outcomes of stored rows that a full disk could not record. A confirmed row is never retried.
+  const unsavedRetryAtBySequence = new Map();
+
+  /** The stored rows that are not due at `dueAt`, although SQLite lists them as due. */
+  function listSkippedSequences(dueAt) {
+    return [...unsavedRetryAtBySequence].flatMap(([sequence, retryAt]) =>
+      retryAt > dueAt ? [sequence] : [],
+    );
+  }
+
+  function listConfirmedSequences() {
+    return listSkippedSequences(MAX_DATE_MS);
+  }
 
   async function refreshPendingCount() {
-    store.setState({ pendingCount: (await storage.read(countOutboxRows)) + memoryRowsByKey.size });
+    const storedCount = await storage.read(countOutboxRows);
+    const confirmedCount = listConfirmedSequences().length;
+    const pendingCount = storedCount - confirmedCount + memoryRowsByKey.size;
+    if (pendingCount !== store.getState().pendingCount) store.setState({ pendingCount });
   }
 
   function announceRows() {
@@ -35,6 +51,7 @@ export function createOutboxService({ storage, clock }) {
   /**
    * Runs `saveRecords` and queues `rows` in one transaction. If that fails, the rows are still
    * sent and the transaction is retried later, unless `mustPersist` asks for a StorageError.
+   * Resolves to whether the transaction is on disk.
    */
   async function enqueue({ rows, saveRecords, mustPersist = false }) {
     async function writeRows(database) {
@@ -44,6 +61,7 @@ export function createOutboxService({ storage, clock }) {
     }
     const isSaved = await (mustPersist ? storage.write : storage.writeOrDefer)(writeRows);
     if (rows.length > 0) await (isSaved ? announceRows() : enqueueInMemory(rows));
+    return isSaved;
   }
 
   function removeMemoryRows(rows) {
@@ -56,28 +74,44 @@ export function createOutboxService({ storage, clock }) {
   async function removeRows(rows) {
     removeMemoryRows(rows);
     const storedRows = rows.filter((row) => row.sequence !== undefined);
-    if (storedRows.length > 0)
-      await storage.write((database) => deleteOutboxRows(database, storedRows));
+    const deleteRows = (database) => deleteOutboxRows(database, storedRows);
+    if (storedRows.length > 0 && !(await storage.writeOrDefer(deleteRows))) {
+      for (const { sequence } of storedRows) unsavedRetryAtBySequence.set(sequence, Infinity);
+    }
     await refreshPendingCount();
   }
 
   function postponeRow({ sequence, failureCount }) {
     const failedAt = clock.now();
     const retryAt = failedAt + getBackoffDelayMs(failureCount + 1, MAX_ROW_DELAY_MS);
-    return storage.write((database) =>
-      postponeOutboxRow(database, { sequence, failedAt, retryAt }),
-    );
+    return storage
+      .write((database) => postponeOutboxRow(database, { sequence, failedAt, retryAt }))
+      .catch(() => unsavedRetryAtBySequence.set(sequence, retryAt));
+  }
+
+  function clearMemory() {
+    memoryRowsByKey.clear();
+    unsavedRetryAtBySequence.clear();
+  }
+
+  // The failure ends when every deferred write is on disk, and SQLite is then complete again.
+  function handleStorageChange({ hasWriteFailure }) {
+    if (!hasWriteFailure) clearMemory();
   }
 
   return {
     store,
     enqueue,
     enqueueInMemory,
-    listMemoryRows: () => [...memoryRowsByKey.values()],
+    listMemoryRows: (priority) =>
+      [...memoryRowsByKey.values()].filter((row) => row.priority === priority),
+    listSkippedSequences,
+    listConfirmedSequences,
     removeRows,
     postponeRow,
     refreshPendingCount,
     load: refreshPendingCount,
-    eraseData: () => memoryRowsByKey.clear(),
+    subscribe: () => [storage.store.subscribe(handleStorageChange)],
+    eraseData: clearMemory,
   };
 }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 import pLimit from 'p-limit';
 
@@ -13,6 +14,8 @@ const positionDocumentSchema = addEnvelope(positionSchema);
 /** The one entry for own and received positions: validate, deduplicate, store, evaluate. */
 export function createPositionIntake({ storage, outbox, trips, positions, alertMonitor, clock }) {
   const runExclusive = pLimit(1);
+  // Positions whose write waits for disk space.
+  const unsavedPositionsById = new Map();
 
   function parsePositions({ tripId, documents, path }) {
     const now = clock.now();
@@ -30,13 +33,32 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
   async function dropStoredPositions(candidates) {
     const ids = candidates.map((position) => position.id);
     const storedIds = await storage.read((database) => findStoredPositionIds(database, ids));
-    return uniqBy(candidates, 'id').filter((position) => !storedIds.has(position.id));
+    return uniqBy(candidates, 'id').filter(
+      ({ id }) => !storedIds.has(id) && !unsavedPositionsById.has(id),
+    );
+  }
+
+  function isNewestOfMember({ memberId, recordedAt }) {
+    return recordedAt > (positions.getNewestPosition(memberId)?.recordedAt ?? 0);
+  }
+
+  /** A late position replays its track from SQLite, so it waits until that has every position. */
+  function evaluateUnsavedPositions(newPositions) {
+    for (const position of newPositions) unsavedPositionsById.set(position.id, position);
+    return alertMonitor.evaluatePositions(newPositions.filter(isNewestOfMember));
+  }
+
+  async function evaluateAfterWriteFailure() {
+    if (unsavedPositionsById.size === 0 || storage.store.getState().hasWriteFailure) return;
+    const savedPositions = sortBy([...unsavedPositionsById.values()], 'recordedAt');
+    unsavedPositionsById.clear();
+    await alertMonitor.evaluatePositions(savedPositions);
   }
 
   async function storePositions({ tripId, documents, path, cursor, isOwn = false }) {
     if (documents.length === 0 || !trips.getTrip(tripId)) return;
     const newPositions = await dropStoredPositions(parsePositions({ tripId, documents, path }));
-    await outbox.enqueue({
+    const isSaved = await outbox.enqueue({
       rows: isOwn ? newPositions.map(createPositionRow) : [],
       async saveRecords(database) {
         await insertPositions(database, newPositions);
@@ -46,13 +68,15 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
         if (cursor) await savePositionCursor(database, tripId, cursor);
       },
     });
-    await alertMonitor.evaluatePositions(newPositions);
+    if (isSaved) await alertMonitor.evaluatePositions(newPositions);
+    else await evaluateUnsavedPositions(newPositions);
     if (path === 'nearby') positions.markReceivedNearby(documents);
   }
 
   return {
     receivePositions: (input) => runExclusive(() => storePositions(input)),
+    runTick: () => runExclusive(evaluateAfterWriteFailure),
     /** Waits for the positions in progress, so that none is stored after the erasure. */
-    eraseData: () => runExclusive(() => {}),
+    eraseData: () => runExclusive(() => unsavedPositionsById.clear()),
   };
 }

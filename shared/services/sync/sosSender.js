@@ -15,31 +15,46 @@ export function createSosSender({ storage, outbox, backend, connection, alertEve
     } catch (error) {
       // A refusal is expected until the trip itself has reached the server. The next tick retries.
       if (!(error instanceof RefusedError)) logError(error);
-    } finally {
-      inFlightByKey.delete(getRowKey(row));
     }
   }
 
-  async function sendRows() {
+  async function startRequest(row) {
+    const key = getRowKey(row);
+    const request = sendRow(row);
+    inFlightByKey.set(key, request);
+    await request;
+    if (inFlightByKey.get(key) === request) inFlightByKey.delete(key);
+  }
+
+  async function listRows() {
     const storedRows = (await storage.read(listSosRows).catch(logError)) ?? [];
-    const memoryRows = outbox.listMemoryRows().filter((row) => row.priority === PRIORITIES.sos);
-    for (const row of [...storedRows, ...memoryRows]) {
-      const key = getRowKey(row);
-      if (!inFlightByKey.has(key)) inFlightByKey.set(key, sendRow(row));
-    }
-    await Promise.all(inFlightByKey.values());
+    const confirmedSequences = outbox.listConfirmedSequences();
+    return [
+      ...storedRows.filter((row) => !confirmedSequences.includes(row.sequence)),
+      ...outbox.listMemoryRows(PRIORITIES.sos),
+    ];
+  }
+
+  async function sendIdleRows() {
+    const rows = await listRows();
+    await Promise.all(rows.filter((row) => !inFlightByKey.has(getRowKey(row))).map(startRequest));
+  }
+
+  /** A request still in flight at a tick may be on a dead connection, so it delays no retry. */
+  async function sendAllRows() {
+    await Promise.all((await listRows()).map(startRequest));
   }
 
   function subscribe() {
     return [
       outbox.store.subscribe((state, previous) => {
-        if (state.enqueueCount !== previous.enqueueCount) sendRows();
+        if (state.enqueueCount !== previous.enqueueCount) sendIdleRows();
       }),
       connection.store.subscribe(() => {
-        if (connection.isOnline()) sendRows();
+        if (connection.isOnline()) sendIdleRows();
       }),
     ];
   }
 
-  return { subscribe, runTick: sendRows };
+  return { subscribe, runTick: sendAllRows };
 }

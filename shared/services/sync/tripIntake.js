@@ -19,7 +19,10 @@ import {
 export function createTripIntake({ trips, clock }) {
   async function receiveTrip(tripId, rawDocument) {
     const [document] = parseDocuments(tripSchema, [rawDocument]);
-    if (document) await trips.updateTrip(tripId, (trip) => mergeTripDocument(trip, document));
+    // The server's clock has judged these times, so this phone's clock does not.
+    if (document && hasValidTimes(document, Infinity)) {
+      await trips.updateTrip(tripId, (trip) => mergeTripDocument(trip, document));
+    }
   }
 
   async function receiveTripEdit(tripId, rawEdit) {

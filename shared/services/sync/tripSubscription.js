@@ -40,7 +40,6 @@ export function createTripSubscription(tripId, dependencies) {
       onOwnMember: createHandler(tripIntake.receiveOwnMember),
       onReadiness: createHandler(tripIntake.receiveReadiness),
       onAlertEvents: createHandler(alertEvents.receiveEvents),
-      // The others stay open: after a removal, only the own member document says what happened.
       onError(error) {
         logUnlessRefused(error);
         hasTripListenerFailed = true;
