@@ -38,8 +38,10 @@ const nodeProject = {
 };
 
 const reactNativeProject = {
-  transform: { '\\.mjs$': 'babel-jest' },
-  transform: { '\\.mbtiles$': 'jest-expo/src/preset/assetFileTransformer.js' },
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.mbtiles$': 'jest-expo/src/preset/assetFileTransformer.js',
+  },
   transformIgnorePatterns: getTransformIgnorePatterns([
     ...ES_MODULE_PACKAGES,
     ...REACT_NATIVE_PACKAGES,
