@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { SECOND_MS } from '../functions/contract/time.js';
 
+const ACTION_NAME = 'completeHold';
 const HOLD_SECONDS = 3;
 export const HOLD_DURATION_MS = HOLD_SECONDS * SECOND_MS;
 
@@ -47,8 +48,10 @@ export function useHoldGesture({ actionLabel, onComplete, vibrate }) {
       onPressIn: () => showCountdown(HOLD_SECONDS),
       onPressOut: () => setRemainingSeconds(null),
       pressRetentionOffset: PRESS_RETENTION_OFFSET,
-      accessibilityActions: [{ name: 'completeHold', label: actionLabel }],
-      onAccessibilityAction: completeHold,
+      accessibilityActions: [{ name: ACTION_NAME, label: actionLabel }],
+      onAccessibilityAction({ nativeEvent }) {
+        if (nativeEvent.actionName === ACTION_NAME) completeHold();
+      },
     },
   };
 }

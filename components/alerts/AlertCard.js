@@ -17,9 +17,9 @@ import { useAlertTrip } from './useAlertTrip.js';
 
 const ICONS_BY_TYPE = {
   sos: 'alarm-light',
-  no_movement: 'motion-pause-outline',
-  route_deviation: 'sign-direction-remove',
-  lost_contact: 'access-point-off',
+  no_movement: 'timer-sand',
+  route_deviation: 'sign-direction',
+  lost_contact: 'signal-off',
 };
 
 /** With `onPress`, the card's text is a button. */

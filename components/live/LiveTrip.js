@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
-import { colors } from '../../global/theme.js';
 import { formatCount } from '../../shared/domain/format.js';
 import { Radar } from '../radar/Radar.js';
 import { SosBanner } from '../sos/SosBanner.js';
@@ -88,5 +87,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   topPane: { height: '45%' },
-  leftPane: { width: '50%', borderRightWidth: 1, borderRightColor: colors.border },
+  leftPane: { width: '50%' },
 });

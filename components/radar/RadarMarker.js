@@ -12,7 +12,9 @@ import { Touchable } from '../ui/Touchable.js';
 const AVATAR_SIZE = MARKER_SIZE - 2;
 
 function getFrame({ x, y, width, height }, center) {
-  return { left: center.x + x - width / 2, top: center.y + y - height / 2, width, height };
+  const left = Math.round(center.x + x - width / 2);
+  const top = Math.round(center.y + y - height / 2);
+  return { left, top, width, height };
 }
 
 /** One teammate, or the count of several that overlap. `labelBox` is null if no label fits. */

@@ -3,10 +3,10 @@ import { formatAge } from '../../shared/domain/format.js';
 import { useAlertTrip } from '../alerts/useAlertTrip.js';
 import { LocationNotices } from '../status/LocationNotices.js';
 import { StorageNotice } from '../status/StorageNotice.js';
-import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { CancelSosButton } from './CancelSosButton.js';
 import { HelpDetails } from './HelpDetails.js';
+import { InactiveTripNotice } from './InactiveTripNotice.js';
 import { SosDeliveryCard } from './SosDeliveryCard.js';
 
 export function OwnSosView({ sos, onBack }) {
@@ -21,17 +21,7 @@ export function OwnSosView({ sos, onBack }) {
       onBack={onBack}
       footer={<CancelSosButton sosId={sos.id} />}
     >
-      {trip.state !== 'active' && (
-        <Notice
-          tone="danger"
-          title={trip.state === 'ended' ? 'The trip has ended' : 'The trip may not have started'}
-          message={
-            trip.state === 'ended'
-              ? 'Your teammates may no longer be listening. Call or text for help.'
-              : 'Your teammates may not be listening yet. Call or text for help.'
-          }
-        />
-      )}
+      <InactiveTripNotice trip={trip} />
       <SosDeliveryCard sos={sos} />
       <LocationNotices />
       <HelpDetails trip={trip} sos={sos} />

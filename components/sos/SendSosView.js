@@ -8,11 +8,12 @@ import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { Text } from '../ui/Text.js';
 import { HelpDetails } from './HelpDetails.js';
+import { InactiveTripNotice } from './InactiveTripNotice.js';
 import { SosHoldBar } from './SosHoldBar.js';
 
 /** The SOS screen while this member has no open SOS. */
 export function SendSosView({ onBack }) {
-  const trip = useCurrentTrip();
+  const currentTrip = useCurrentTrip();
   const isOffline = useIsOffline();
   const ownMemberId = useOwnMemberId();
   const previousSos = useServiceState('alerts', (state) =>
@@ -20,9 +21,12 @@ export function SendSosView({ onBack }) {
       (alert) =>
         alert.type === 'sos' &&
         alert.memberId === ownMemberId &&
-        (trip === null || alert.tripId === trip.id),
+        (currentTrip === null || alert.tripId === currentTrip.id),
     ),
   );
+  const previousTrip = useServiceState('trips', (state) => state.tripsById[previousSos?.tripId]);
+  // Someone whose SOS was closed by the end of the trip may still need help.
+  const trip = currentTrip ?? (previousSos?.resolution === 'trip_ended' ? previousTrip : null);
 
   return (
     <Screen
@@ -35,6 +39,7 @@ export function SendSosView({ onBack }) {
       {previousSos && (
         <Notice tone="neutral" title="Your last SOS" message={getResolutionText(previousSos)} />
       )}
+      {trip && <InactiveTripNotice trip={trip} />}
       <Text>
         {trip
           ? 'Hold the red button for 3 seconds to alert your team. It does not call a rescue service.'

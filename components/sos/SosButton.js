@@ -14,7 +14,7 @@ export function SosButton() {
   const navigation = useNavigation();
   const isSosOpen = useOwnSos() !== undefined;
   const openSosScreen = () => navigation.navigate('Sos');
-  const hold = useSosHold({ onComplete: openSosScreen });
+  const hold = useSosHold({ onRaise: openSosScreen });
 
   return (
     <View>

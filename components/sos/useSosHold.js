@@ -4,8 +4,8 @@ import { useHoldGesture } from '../../global/useHoldGesture.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
-/** The hold gesture of every SOS button. `onComplete` does not wait for the SOS to be sent. */
-export function useSosHold({ onComplete } = {}) {
+/** The hold gesture of every SOS button. `onRaise` runs once the SOS is queued. */
+export function useSosHold({ onRaise } = {}) {
   const { alertActions } = useServices();
   const { vibrate } = usePlatform();
   const raiseAction = useAsyncAction(() => alertActions.raiseSos());
@@ -13,9 +13,8 @@ export function useSosHold({ onComplete } = {}) {
   const hold = useHoldGesture({
     actionLabel: 'Send SOS',
     vibrate,
-    onComplete() {
-      raiseAction.run();
-      onComplete?.();
+    async onComplete() {
+      if (await raiseAction.run()) onRaise?.();
     },
   });
 

@@ -4,6 +4,7 @@ import { spacing } from '../../global/theme.js';
 import { useNow } from '../../global/useNow.js';
 import { formatAge, formatTime } from '../../shared/domain/format.js';
 import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
+import { ShareLinkNotice } from '../tripDetail/ShareLinkNotice.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -43,6 +44,7 @@ export function OwnStatusSection({ trip, team, onSelectMember }) {
           />
         )}
       </Card>
+      <ShareLinkNotice trip={trip} />
     </Section>
   );
 }

@@ -1,0 +1,275 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+import { MINUTE_MS } from '../functions/contract/time.js';
+import { createGroup } from '../tests/support/createGroup.js';
+import { flushPromises } from '../tests/support/flushPromises.js';
+import { renderApp } from '../tests/support/renderApp.js';
+
+jest.useFakeTimers();
+
+async function pressButton(name) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+  await act(flushPromises);
+}
+
+async function holdButton(name, durationMs) {
+  await userEvent.longPress(screen.getByRole('button', { name }), { duration: durationMs });
+  await act(flushPromises);
+}
+
+async function raiseSos(phone) {
+  const sosId = await act(() => phone.services.alertActions.raiseSos());
+  await act(flushPromises);
+  return sosId;
+}
+
+describe('raising an SOS', () => {
+  test.each([
+    ['Live', 'SOS'],
+    ['Sos', 'Hold to send SOS'],
+  ])(
+    'a 3-second hold on %s reaches a teammate and shows its delivery',
+    async (routeName, buttonName) => {
+      const [ana, ben] = (await createGroup()).phones;
+      await renderApp(ana, { routeName });
+
+      await holdButton(buttonName, 3000);
+
+      expect(ben.getOpenAlerts()).toMatchObject([{ type: 'sos', memberId: ana.memberId }]);
+      expect(screen.getByText('Sent via online')).toBeOnTheScreen();
+      expect(screen.getByText('Nobody has seen it yet')).toBeOnTheScreen();
+    },
+  );
+
+  test('a release just before 3 seconds sends nothing and says that the SOS is off', async () => {
+    const [ana] = (await createGroup()).phones;
+    await renderApp(ana);
+
+    await holdButton('SOS', 2900);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect(ana.getAlerts()).toEqual([]);
+    expect(screen.getByText('Your SOS is off')).toBeOnTheScreen();
+  });
+
+  test('vibrates each second of the hold and on completion', async () => {
+    const [ana] = (await createGroup()).phones;
+    const { platform } = await renderApp(ana);
+
+    await holdButton('SOS', 3000);
+
+    expect(platform.getCalls('vibrate')).toEqual(['tick', 'tick', 'tick', 'success']);
+  });
+
+  test('the accessibility action raises the SOS without a hold', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await renderApp(ana);
+
+    fireEvent(screen.getByRole('button', { name: 'SOS' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'completeHold' },
+    });
+    await act(flushPromises);
+
+    expect(ben.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
+  });
+
+  test('a render error leaves a way to raise the SOS', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const [ana, ben] = (await createGroup()).phones;
+    function DateTimeField() {
+      throw new Error('DateTimeField failed to render');
+    }
+    await renderApp(ana, { routeName: 'TripForm', platformOverrides: { DateTimeField } });
+    consoleError.mockRestore();
+
+    await holdButton('Hold to send SOS', 3000);
+
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+    expect(screen.getByText('Sent via online')).toBeOnTheScreen();
+    expect(ben.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
+  });
+});
+
+describe('the own SOS', () => {
+  test('says "Not sent yet" while offline', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    await raiseSos(ana);
+
+    await renderApp(ana, { routeName: 'Sos' });
+
+    expect(screen.getByText('Not sent yet')).toBeOnTheScreen();
+    expect(screen.queryByText(/Sent via|nearby/i)).toBeNull();
+  });
+
+  test('names the teammate who acknowledged it', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    const sosId = await raiseSos(ana);
+    await renderApp(ana, { routeName: 'Sos' });
+
+    await act(() => ben.services.alertActions.acknowledgeAlert(sosId));
+
+    expect(await screen.findByText('Seen by Ben')).toBeOnTheScreen();
+    expect(screen.queryByText('Nobody has seen it yet')).toBeNull();
+  });
+
+  test('stays on when the cancellation is not confirmed', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await raiseSos(ana);
+    await renderApp(ana, { routeName: 'Sos' });
+
+    await pressButton('Cancel SOS');
+    await pressButton('Keep SOS on');
+
+    expect(ben.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
+  });
+
+  test('is cancelled after the second confirmation', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await raiseSos(ana);
+    await renderApp(ana, { routeName: 'Sos' });
+
+    await pressButton('Cancel SOS');
+    await pressButton('Yes, cancel SOS');
+
+    expect(ben.getAlerts()).toMatchObject([{ type: 'sos', resolution: 'cancelled' }]);
+    expect(screen.getByText(/^Cancelled at/)).toBeOnTheScreen();
+  });
+
+  test('warns that teammates may not be listening when it arrives after the trip ended', async () => {
+    const {
+      phones: [ana, ben],
+      tripId,
+      clock,
+    } = await createGroup();
+    await ben.setIsOnline(false);
+    await ana.services.organizer.endTrip(tripId);
+    await clock.advance(MINUTE_MS);
+    await raiseSos(ben);
+    await renderApp(ben, { routeName: 'Sos' });
+
+    await act(() => ben.setIsOnline(true));
+
+    expect(await screen.findByText(/may no longer be listening/)).toBeOnTheScreen();
+  });
+});
+
+describe('getting help without a connection', () => {
+  test('shows the coordinates and the emergency note', async () => {
+    const [, ben] = (await createGroup({ settings: { emergencyNote: 'Rescue 1414' } })).phones;
+    await ben.setIsOnline(false);
+    await ben.reportFix({ lat: 46.67492, lon: 8.00321, accuracyM: 8 });
+
+    await renderApp(ben, { routeName: 'Sos' });
+
+    expect(screen.getByText('46.67492, 8.00321')).toBeOnTheScreen();
+    expect(screen.getByText('Within 8 m · 0 s ago')).toBeOnTheScreen();
+    expect(screen.getByText('Rescue 1414')).toBeOnTheScreen();
+  });
+
+  test('opens the dialer with the emergency number', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    const { platform } = await renderApp(ana, { routeName: 'Sos' });
+
+    await pressButton('Call for help');
+
+    expect(platform.getCalls('openDialer')).toEqual(['112']);
+  });
+
+  test('prefills an SMS with the coordinates', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    await ana.reportFix({ lat: 46.67492, lon: 8.00321 });
+    const { platform } = await renderApp(ana, { routeName: 'Sos' });
+
+    await pressButton('Text position');
+
+    expect(platform.getCalls('composeSms')).toEqual([
+      expect.stringContaining('Ana needs help. Position 46.67492, 8.00321'),
+    ]);
+  });
+});
+
+describe("a teammate's SOS", () => {
+  test('takes over the screen with the distance and bearing', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await ana.reportFix();
+    await ben.reportFix({ eastM: 300 });
+    await renderApp(ana, { routeName: 'Settings' });
+
+    await raiseSos(ben);
+
+    expect(screen.getByRole('heading', { name: 'Ben needs help' })).toBeOnTheScreen();
+    expect(screen.getByText('300 m · E 90° from you')).toBeOnTheScreen();
+  });
+
+  test('says that no position is known when it was raised without a fix', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await renderApp(ana);
+
+    await raiseSos(ben);
+
+    expect(screen.getByText('No position known')).toBeOnTheScreen();
+  });
+
+  test('shows the age of a 40-minute-old fix', async () => {
+    const {
+      phones: [ana, ben],
+      clock,
+    } = await createGroup();
+    await ben.reportFix({ accuracyM: 10 });
+    clock.setTime(clock.now() + 40 * MINUTE_MS);
+    await renderApp(ana);
+
+    await raiseSos(ben);
+
+    expect(screen.getByText('Within 10 m · 40 min ago')).toBeOnTheScreen();
+    expect(screen.getByText('This position is old')).toBeOnTheScreen();
+  });
+
+  test('tells the sender when it is acknowledged', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await raiseSos(ben);
+    await renderApp(ana);
+
+    await pressButton('Acknowledge');
+
+    expect(ben.getOpenAlerts()).toMatchObject([{ acknowledgements: [{ memberId: ana.memberId }] }]);
+  });
+
+  test('keeps covering the screen when only someone else has acknowledged it', async () => {
+    const [ana, ben, chloe] = (await createGroup({ names: ['Ana', 'Ben', 'Chloe'] })).phones;
+    const sosId = await raiseSos(ben);
+    await renderApp(ana);
+
+    await act(() => chloe.services.alertActions.acknowledgeAlert(sosId));
+
+    expect(await screen.findByText('Acknowledged by Chloe')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
+  });
+
+  test('stays pinned on Live after it is acknowledged', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await raiseSos(ben);
+    await renderApp(ana);
+
+    await pressButton('Acknowledge');
+    await pressButton('Show on map');
+    await pressButton('Close');
+
+    expect(screen.getByRole('radio', { name: 'Map' })).toBeChecked();
+    expect(screen.getByRole('button', { name: /SOS from Ben/ })).toBeOnTheScreen();
+  });
+
+  test('uncovers the screen when the sender cancels it', async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    const sosId = await raiseSos(ben);
+    await renderApp(ana);
+
+    await act(() => ben.services.alertActions.cancelSos(sosId));
+    await act(flushPromises);
+
+    expect(screen.queryByText('Ben needs help')).toBeNull();
+  });
+});
