@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR_MS, MINUTE_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
+import { createPoint } from '../tests/support/geoFixtures.js';
 import { navigateTo, renderApp } from '../tests/support/renderApp.js';
+
+jest.useFakeTimers();
 
 const ALERTS = { routeName: 'Alerts' };
 
@@ -110,4 +113,22 @@ test('switches Live from the radar to the map and centers it on a pressed alert'
 
   const message = (await screen.findByTestId('map')).props.receivedMessages.at(-1);
   expect(message.changes.focus).toMatchObject({ lat, lon });
+});
+
+test.each([
+  ['an open alert where its member is now', 'Ben is off route', 300, { northM: 300, eastM: 120 }],
+  ['a resolved alert where it was raised', 'Off route · Ben', 0, { northM: 200, eastM: 60 }],
+])('centers the map on %s', async (_, name, laterNorthM, expectedOffset) => {
+  const {
+    phones: [ana, ben],
+    simulate,
+  } = await createGroup();
+  await simulate(MINUTE_MS, { walking: [ben], northM: 200 });
+  await simulate(MINUTE_MS, { walking: [ben], northM: laterNorthM });
+  await renderApp(ana, ALERTS);
+
+  fireEvent.press(screen.getByRole('button', { name }));
+
+  const message = (await screen.findByTestId('map')).props.receivedMessages.at(-1);
+  expect(message.changes.focus).toMatchObject(createPoint(expectedOffset));
 });

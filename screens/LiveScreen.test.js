@@ -5,6 +5,8 @@ import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
 import { renderApp } from '../tests/support/renderApp.js';
 
+jest.useFakeTimers();
+
 const LIVE = { routeName: 'Live' };
 
 function getTeamRow(name) {

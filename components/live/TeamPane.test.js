@@ -8,6 +8,8 @@ import { flushPromises } from '../../tests/support/flushPromises.js';
 import { createRoute } from '../../tests/support/geoFixtures.js';
 import { renderApp } from '../../tests/support/renderApp.js';
 
+jest.useFakeTimers();
+
 const LIVE = { routeName: 'Live' };
 
 async function pressControl(role, name) {

@@ -60,7 +60,12 @@ export function Radar({ team, selectedMemberId, onSelectMembers, style }) {
 }
 
 const styles = StyleSheet.create({
-  radar: { overflow: 'hidden', backgroundColor: colors.surface },
+  radar: {
+    overflow: 'hidden',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   orientation: { position: 'absolute', top: spacing.md, left: spacing.lg },
   compassButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   compassOn: { backgroundColor: colors.actionSoft },

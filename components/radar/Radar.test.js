@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createGroup } from '../../tests/support/createGroup.js';
 import { renderApp } from '../../tests/support/renderApp.js';
 
+jest.useFakeTimers();
+
 /** Gives the radar its center at (200, 200) and a radius of 174. A marker's frame is 48 wide. */
 async function renderRadar(phone, options) {
   const result = await renderApp(phone, { routeName: 'Live', ...options });

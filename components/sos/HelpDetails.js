@@ -1,5 +1,3 @@
-import maxBy from 'lodash/maxBy.js';
-
 import { useServiceState } from '../../global/servicesContext.js';
 import { getAlertPosition } from '../../shared/domain/alertDetails.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
@@ -20,7 +18,7 @@ export function HelpDetails({ trip, sos, onOpenHelp }) {
   const isOwn = memberId === profile.memberId;
   const memberLabel = isOwn ? profile.displayName : getMemberLabel(trip, memberId);
   const newestPosition = useNewestPosition(memberId);
-  const position = maxBy([newestPosition, sos && getAlertPosition(sos)], 'recordedAt');
+  const position = sos ? getAlertPosition(sos, newestPosition) : newestPosition;
 
   return (
     <>

@@ -5,13 +5,12 @@ import { LocationNotices } from '../status/LocationNotices.js';
 import { useIsOffline } from '../status/useIsOffline.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { Notice } from '../ui/Notice.js';
-import { Screen } from '../ui/Screen.js';
 import { Text } from '../ui/Text.js';
-import { HelpDetails } from './HelpDetails.js';
 import { InactiveTripNotice } from './InactiveTripNotice.js';
 import { SosHoldBar } from './SosHoldBar.js';
+import { SosLayout } from './SosLayout.js';
 
-/** The SOS screen while this member has no open SOS. */
+/** The SOS screen while this member has no open SOS. It is not red, which would suggest one. */
 export function SendSosView({ onBack }) {
   const currentTrip = useCurrentTrip();
   const isOffline = useIsOffline();
@@ -29,8 +28,9 @@ export function SendSosView({ onBack }) {
   const trip = currentTrip ?? (previousSos?.resolution === 'trip_ended' ? previousTrip : null);
 
   return (
-    <Screen
-      tone="danger"
+    <SosLayout
+      trip={trip}
+      sos={previousSos}
       title="Need help?"
       subtitle="Your SOS is off"
       onBack={onBack}
@@ -54,7 +54,6 @@ export function SendSosView({ onBack }) {
         />
       )}
       {trip && <LocationNotices />}
-      <HelpDetails trip={trip} sos={previousSos} />
-    </Screen>
+    </SosLayout>
   );
 }

@@ -11,8 +11,7 @@ import { useAlertTrip } from '../alerts/useAlertTrip.js';
 import { useIsOffline } from '../status/useIsOffline.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { Notice } from '../ui/Notice.js';
-import { Screen } from '../ui/Screen.js';
-import { HelpDetails } from './HelpDetails.js';
+import { SosLayout } from './SosLayout.js';
 
 export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
   const trip = useAlertTrip(sos);
@@ -25,7 +24,10 @@ export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
   const acknowledgementText = getAcknowledgementText(sos, { trip, ownMemberId });
 
   return (
-    <Screen
+    <SosLayout
+      trip={trip}
+      sos={sos}
+      onOpenHelp={onOpenHelp}
       tone={isOpen ? 'danger' : 'brand'}
       title={isOpen ? `${memberLabel} needs help` : getAlertHeading(sos, { trip, ownMemberId })}
       subtitle={`SOS raised ${formatAge(now - sos.raisedAt)} ago · ${trip.name}`}
@@ -49,7 +51,6 @@ export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
           message={`${memberLabel} may not see your answer until you are back online.`}
         />
       )}
-      <HelpDetails trip={trip} sos={sos} onOpenHelp={onOpenHelp} />
-    </Screen>
+    </SosLayout>
   );
 }

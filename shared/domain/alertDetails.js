@@ -1,5 +1,7 @@
-import { getAlertTitle, getMemberLabel } from './alerts/alertText.js';
+import maxBy from 'lodash/maxBy.js';
+
 import { isOpenAlert } from './alerts/alertRecord.js';
+import { getAlertTitle, getMemberLabel } from './alerts/alertText.js';
 import {
   formatCoordinates,
   formatCount,
@@ -66,10 +68,10 @@ export function isOpenSos(alert) {
   return alert.type === 'sos' && isOpenAlert(alert);
 }
 
-/** Returns the position at which `alert` was raised, or null if there was no fix. */
-export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }) {
-  if ([lat, lon, accuracyM, fixRecordedAt].includes(null)) return null;
-  return { lat, lon, accuracyM, recordedAt: fixRecordedAt };
+/** Returns the later of the alert's own fix and `newestPosition`, or null if neither exists. */
+export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }, newestPosition = null) {
+  if ([lat, lon, accuracyM, fixRecordedAt].includes(null)) return newestPosition;
+  return maxBy([newestPosition, { lat, lon, accuracyM, recordedAt: fixRecordedAt }], 'recordedAt');
 }
 
 /** The body of the SMS. It states a time rather than an age, because delivery can take hours. */
