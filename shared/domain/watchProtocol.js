@@ -18,7 +18,7 @@ const summarySchema = v.object({
       ageMs: v.number(),
     }),
   ),
-  /** The open alerts, most urgent first. */
+  /** The open alerts other than `ownSos`, most urgent first. */
   alerts: v.array(
     v.object({ id: v.string(), title: v.string(), isSos: v.boolean(), shouldVibrate: v.boolean() }),
   ),

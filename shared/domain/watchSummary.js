@@ -1,9 +1,13 @@
 import sortBy from 'lodash/sortBy.js';
+import truncate from 'lodash/truncate.js';
 
 import { getAlertTitle, getMemberLabel, getSosStatusText } from './alerts/alertText.js';
 import { formatBearing, formatDistance } from './format.js';
 import { getBearingDeg, getDistanceM } from './geo.js';
 import { getCurrentMembers, isStale } from './trip.js';
+
+// A longer name would push the kind of alert off the watch's single line.
+const MAX_TITLE_LABEL_LENGTH = 10;
 
 /** A stale position counts only when no teammate has a fresh one. */
 function findNearestTeammate({ trip, ownMemberId, newestByMemberId, units, now }) {
@@ -28,14 +32,15 @@ function findNearestTeammate({ trip, ownMemberId, newestByMemberId, units, now }
 }
 
 function summarizeAlert(alert, { trip, ownMemberId, isAnnounced }) {
-  const isOwn = alert.memberId === ownMemberId;
-  const isSos = alert.type === 'sos';
-  const memberLabel = getMemberLabel(trip, alert.memberId);
+  const memberLabel = truncate(getMemberLabel(trip, alert.memberId), {
+    length: MAX_TITLE_LABEL_LENGTH,
+    omission: '…',
+  });
   return {
     id: alert.id,
-    title: getAlertTitle(alert, { memberLabel, isOwn }),
-    isSos,
-    shouldVibrate: alert.state === 'active' && !(isSos && isOwn) && isAnnounced(alert.id),
+    title: getAlertTitle(alert, { memberLabel, isOwn: alert.memberId === ownMemberId }),
+    isSos: alert.type === 'sos',
+    shouldVibrate: alert.state === 'active' && isAnnounced(alert.id),
   };
 }
 
@@ -45,11 +50,14 @@ function summarizeAlert(alert, { trip, ownMemberId, isAnnounced }) {
  */
 export function createWatchSummary(phoneState) {
   const { trip, ownMemberId, newestByMemberId, openAlerts, isOnline } = phoneState;
+  const tripAlerts = openAlerts.filter(({ tripId }) => tripId === trip.id);
+  const ownSos = tripAlerts.find(
+    ({ type, memberId }) => type === 'sos' && memberId === ownMemberId,
+  );
   const alerts = sortBy(
-    openAlerts.filter(({ tripId }) => tripId === trip.id),
+    tripAlerts.filter((alert) => alert !== ownSos),
     [({ type }) => type !== 'sos', ({ state }) => state !== 'active', ({ raisedAt }) => -raisedAt],
   );
-  const ownSos = alerts.find(({ type, memberId }) => type === 'sos' && memberId === ownMemberId);
 
   return {
     tripName: trip.name,

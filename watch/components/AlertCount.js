@@ -28,7 +28,7 @@ export function AlertCount({ summary, linkStatus }) {
         {formatCount(alerts.length, 'alert')}
       </WatchText>
       {detailText && (
-        <WatchText aria-live="polite" color={color} numberOfLines={1} ellipsizeMode="middle">
+        <WatchText aria-live="polite" color={color} numberOfLines={1}>
           {detailText}
         </WatchText>
       )}

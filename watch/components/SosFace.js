@@ -16,6 +16,7 @@ function getWarningText({ ownSos, isOnline, hasTripEnded }, linkStatus) {
 /** The wearer's SOS after the phone has taken over its delivery. */
 export function SosFace({ summary, summaryAgeMs, linkStatus }) {
   const { statusText, isAcknowledged } = summary.ownSos;
+  const teammateSos = summary.alerts.find((alert) => alert.isSos);
   const warningText = getWarningText(summary, linkStatus);
 
   return (
@@ -33,6 +34,7 @@ export function SosFace({ summary, summaryAgeMs, linkStatus }) {
         {statusText}
       </WatchText>
       {warningText && <WatchText color="warning">{warningText}</WatchText>}
+      {teammateSos && <WatchText color="danger">{teammateSos.title}</WatchText>}
       <WatchText variant="metadata" color="secondaryText" style={styles.hint}>
         Cancel on phone
       </WatchText>
