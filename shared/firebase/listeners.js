@@ -2,7 +2,7 @@ import * as full from 'firebase/firestore';
 
 import { rewindCursor } from '../domain/positionCursor.js';
 import { toBackendError } from './requests.js';
-import { createPositionQuery, toCursor } from './snapshots.js';
+import { createPositionQuery, toCursor, toDocument } from './snapshots.js';
 
 const { collection, disableNetwork, doc, enableNetwork, onSnapshot } = full;
 
@@ -21,7 +21,7 @@ function listenToServer(reference, onNext, onError) {
 
 function listenToDocument(reference, onDocument, onError) {
   function handleSnapshot(snapshot, { isConfirmed }) {
-    if (isConfirmed) onDocument(readSnapshot(snapshot));
+    if (isConfirmed) onDocument(toDocument(snapshot));
   }
   return listenToServer(reference, handleSnapshot, onError);
 }
