@@ -11,6 +11,7 @@ import { IncomingSosOverlay } from '../components/sos/IncomingSosOverlay.js';
 import { useServiceState } from '../global/servicesContext.js';
 import { colors } from '../global/theme.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
+import { PermissionsScreen } from '../screens/PermissionsScreen.js';
 import { historyScreens } from './historyScreens.js';
 import { mapScreens } from './mapScreens.js';
 import { plusScreens } from './plusScreens.js';
@@ -28,7 +29,10 @@ const THEME = {
 };
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
-const ONBOARDING_SCREENS = [{ name: 'Onboarding', component: OnboardingScreen }];
+const ONBOARDING_SCREENS = [
+  { name: 'Onboarding', component: OnboardingScreen },
+  { name: 'Permissions', component: PermissionsScreen },
+];
 const MAIN_SCREENS = [
   { name: 'Tabs', component: TabNavigator },
   ...tripScreens,

@@ -1,8 +1,8 @@
+import { TripButtons } from '../components/trips/TripButtons.js';
 import { TripList } from '../components/trips/TripList.js';
 import { TripsHeader } from '../components/trips/TripsHeader.js';
 import { TripsNotices } from '../components/trips/TripsNotices.js';
 import { useTripSections } from '../components/trips/useTripSections.js';
-import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { LoadingState } from '../components/ui/LoadingState.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -11,23 +11,6 @@ export function TripsScreen({ navigation }) {
   const { sections, pastTripsStatus, reloadPastTrips } = useTripSections();
   const isEmpty = sections.length === 0 && pastTripsStatus !== 'failed';
   const openTrip = (tripId) => navigation.navigate('TripDetail', { tripId });
-
-  const buttons = (
-    <>
-      <Button
-        label="New trip"
-        icon="plus"
-        variant={isEmpty ? 'primary' : 'onBrand'}
-        onPress={() => navigation.navigate('TripForm')}
-      />
-      <Button
-        label="Join with code"
-        icon="qrcode"
-        variant={isEmpty ? 'secondary' : 'onBrandOutline'}
-        onPress={() => navigation.navigate('Join')}
-      />
-    </>
-  );
 
   const emptyState =
     pastTripsStatus === 'loading' ? (
@@ -38,12 +21,15 @@ export function TripsScreen({ navigation }) {
         title="No trips yet"
         message="Plan a hike and invite your group, or join one with a code."
       >
-        {buttons}
+        <TripButtons />
       </EmptyState>
     );
 
   return (
-    <Screen isScrollable={false} headerContent={<TripsHeader>{!isEmpty && buttons}</TripsHeader>}>
+    <Screen
+      isScrollable={false}
+      headerContent={<TripsHeader>{!isEmpty && <TripButtons isOnBrand />}</TripsHeader>}
+    >
       <TripList
         sections={sections}
         header={

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
+import { Columns } from '../ui/Columns.js';
 import { FormScreen } from '../ui/FormScreen.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
@@ -22,12 +23,13 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
     return (
       <FormScreen
         title="Scan QR code"
+        isFullWidth
         onClose={onClose}
         footer={
           <Button label="Type the code" variant="secondary" onPress={() => setIsScanning(false)} />
         }
       >
-        <InviteScanner onCode={joinScannedCode} />
+        <Columns first={<InviteScanner onCode={joinScannedCode} />} />
       </FormScreen>
     );
   }
@@ -35,6 +37,7 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
   return (
     <FormScreen
       title="Join a trip"
+      isFullWidth
       onClose={onClose}
       footer={
         <Button
@@ -44,31 +47,46 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
         />
       }
     >
-      <CodeField
-        code={form.code}
-        error={form.error}
-        onChangeText={form.changeText}
-        onSubmit={form.submitCode}
+      <Columns
+        first={
+          <>
+            <CodeField
+              code={form.code}
+              error={form.error}
+              onChangeText={form.changeText}
+              onSubmit={form.submitCode}
+            />
+            {form.isSavedForRetry && (
+              <Notice
+                icon="content-save-outline"
+                message="The code is saved on this phone. Try again here or from Trips when you have a signal."
+              />
+            )}
+          </>
+        }
+        second={
+          <>
+            <ButtonRow>
+              <Button
+                label="Paste"
+                icon="content-paste"
+                variant="secondary"
+                onPress={form.pasteCode}
+              />
+              <Button
+                label="Scan QR code"
+                icon="qrcode-scan"
+                variant="secondary"
+                onPress={() => setIsScanning(true)}
+              />
+            </ButtonRow>
+            <Text variant="metadata">
+              Ask the organizer for the 6-character code, or paste their whole invite. Teammates see
+              your position only while the trip is under way.
+            </Text>
+          </>
+        }
       />
-      {form.isSavedForRetry && (
-        <Notice
-          icon="content-save-outline"
-          message="The code is saved on this phone. Try again here or from Trips when you have a signal."
-        />
-      )}
-      <ButtonRow>
-        <Button label="Paste" icon="content-paste" variant="secondary" onPress={form.pasteCode} />
-        <Button
-          label="Scan QR code"
-          icon="qrcode-scan"
-          variant="secondary"
-          onPress={() => setIsScanning(true)}
-        />
-      </ButtonRow>
-      <Text variant="metadata">
-        Ask the organizer for the 6-character code, or paste their whole invite. Teammates see your
-        position only while the trip is under way.
-      </Text>
     </FormScreen>
   );
 }

@@ -1,26 +1,41 @@
 import { StyleSheet, View } from 'react-native';
 
-import { layouts, spacing } from '../../global/theme.js';
+import { spacing } from '../../global/theme.js';
 import { Logo } from '../ui/Logo.js';
 import { Text } from '../ui/Text.js';
 import { useIsShort } from '../ui/useIsShort.js';
+import { useIsWide } from '../ui/useIsWide.js';
 import { TrailIllustration } from './TrailIllustration.js';
 
 export function WelcomeHeader() {
-  const isShort = useIsShort();
+  const hasIllustration = !useIsShort();
+  const isSplit = useIsWide() && hasIllustration;
 
   return (
-    <View style={[styles.header, layouts.readableColumn]}>
+    <View style={styles.header}>
       <Logo />
-      {!isShort && <TrailIllustration />}
-      <Text role="heading" variant="display" color="onBrand">
-        Keep your group together
-      </Text>
-      <Text color="onBrandSecondary">
-        See where everyone is, and know when someone needs help. No account needed.
-      </Text>
+      <View style={isSplit && styles.split}>
+        {hasIllustration && (
+          <View style={isSplit && styles.half}>
+            <TrailIllustration />
+          </View>
+        )}
+        <View style={[styles.texts, isSplit && styles.half]}>
+          <Text role="heading" variant="display" color="onBrand">
+            Keep your group together
+          </Text>
+          <Text color="onBrandSecondary">
+            See where everyone is, and know when someone needs help. No account needed.
+          </Text>
+        </View>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: spacing.xs, paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md },
+  split: { flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.xxl },
+  half: { flex: 1 },
+  texts: { gap: spacing.xs, marginTop: spacing.xs },
+});

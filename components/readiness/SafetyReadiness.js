@@ -31,6 +31,7 @@ export function SafetyReadiness({ trip, onEdit }) {
           status="done"
           title="Alert thresholds set"
           subtitle={thresholds.filter(Boolean).join('\n')}
+          action={trip.isOrganizer && { label: 'Change', onPress: onEdit }}
         />
       </Card>
     </Section>

@@ -7,6 +7,7 @@ import { ReadinessRow } from './ReadinessRow.js';
 
 function summarizeTeam(statuses) {
   const memberCount = statuses.length;
+  if (memberCount === 1) return { status: 'open', subtitle: 'Share the code to invite teammates' };
   if (statuses.some(({ contact }) => contact !== null)) {
     const sharingCount = statuses.filter(({ contact }) => contact.isSharing).length;
     return {
@@ -14,7 +15,6 @@ function summarizeTeam(statuses) {
       subtitle: `${sharingCount} of ${memberCount} sharing`,
     };
   }
-  if (memberCount === 1) return { status: 'open', subtitle: 'Share the code to invite teammates' };
   return { status: 'done', subtitle: `${statuses.filter(({ isReady }) => isReady).length} ready` };
 }
 

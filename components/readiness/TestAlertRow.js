@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '../../global/servicesContext.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
+import { Icon } from '../ui/Icon.js';
 import { ListRow } from '../ui/ListRow.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
@@ -23,6 +24,8 @@ export function TestAlertRow() {
       icon="bell-ring-outline"
       title="Test alert"
       subtitle={test.error ? getUserMessage(test.error) : hint}
+      trailing={<Icon name="play-circle-outline" size={24} color="action" />}
+      hasChevron={false}
       onPress={test.run}
     />
   );

@@ -10,18 +10,18 @@ export function ColorPicker({ label, value, onChange }) {
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
       <View role="radiogroup" aria-label={label} style={styles.options}>
-        {memberColors.map((color) => {
-          const isSelected = color.value === value;
+        {memberColors.map(({ name, value: color }) => {
+          const isSelected = color === value;
           return (
             <Touchable
-              key={color.value}
+              key={color}
               role="radio"
-              aria-label={color.name}
+              aria-label={name}
               aria-checked={isSelected}
-              onPress={() => onChange(color.value)}
-              style={[styles.option, isSelected && { borderColor: color.value }]}
+              onPress={() => onChange(color)}
+              style={[styles.option, isSelected && { borderColor: color }]}
             >
-              <View style={[styles.swatch, { backgroundColor: color.value }]}>
+              <View style={[styles.swatch, { backgroundColor: color }]}>
                 {isSelected && <Icon name="check-bold" size={18} color="onBrand" />}
               </View>
             </Touchable>

@@ -27,7 +27,7 @@ export function EndTripButton({ trip }) {
         cancelLabel="Keep going"
       >
         {warnings.map((warning) => (
-          <Notice key={warning.tone} {...warning} />
+          <Notice key={warning.title} {...warning} />
         ))}
       </ConfirmPanel>
     </>

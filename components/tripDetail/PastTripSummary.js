@@ -6,7 +6,7 @@ export function PastTripSummary({ trip }) {
     { icon: 'flag-outline', title: 'Trip started', timeMs: trip.startedAt },
     {
       icon: 'logout',
-      title: trip.isRemoved ? 'You were removed' : 'You left',
+      title: trip.hasLostAccess ? 'Your sharing stopped' : 'You left',
       timeMs: trip.leftAt,
     },
     {

@@ -8,7 +8,7 @@ import { ShareLinkNotice } from './ShareLinkNotice.js';
 const PENDING_NOTICES = {
   create: {
     title: 'Saved on this phone',
-    message: 'Teammates can join once this phone is online.',
+    message: 'Teammates can join once the trip is online. Until then its code does not work.',
   },
   start: {
     title: 'Start not sent yet',
@@ -35,10 +35,14 @@ export function TripNotices({ trip }) {
   return (
     <>
       <StorageNotice />
-      {trip.isRemoved && (
+      {trip.hasLostAccess && (
         <Notice
           tone="warning"
-          title="The organizer removed you from this trip"
+          title={
+            trip.isRemoved
+              ? 'The organizer removed you from this trip'
+              : 'This trip is no longer on the server'
+          }
           message="Your position and your SOS no longer reach this team."
         />
       )}

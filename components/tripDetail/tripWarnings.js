@@ -1,6 +1,9 @@
 // Each warning holds the props of a Notice. `statuses` is the result of `getMemberStatuses`.
+import { getAlertTitle } from '../../shared/domain/alerts/alertText.js';
 import { formatCount } from '../../shared/domain/format.js';
 import { formatReadinessKeys } from '../members/memberStatus.js';
+
+const POSITION_ALERT_TYPES = ['no_movement', 'route_deviation'];
 
 function getName({ member, isSelf }) {
   return isSelf ? 'You' : member.label;
@@ -12,7 +15,7 @@ function getUnreadyLines(trip, statuses) {
   return statuses.flatMap((status) => {
     if (status.readinessRatio === null) return `${getName(status)}: not checked yet`;
     const keys = status.missingKeys.filter((key) => !tripKeys.includes(key));
-    return keys.length > 0 ? `${getName(status)}: ${formatReadinessKeys(keys)}` : [];
+    return keys.length > 0 ? `${getName(status)}: check ${formatReadinessKeys(keys)}` : [];
   });
 }
 
@@ -40,6 +43,13 @@ export function getEndWarnings({ statuses, openAlerts }) {
   const sosStatuses = statuses.filter(({ member }) =>
     openAlerts.some((alert) => alert.type === 'sos' && alert.memberId === member.memberId),
   );
+  const alertLines = statuses.flatMap(({ member, isSelf }) =>
+    openAlerts
+      .filter(
+        (alert) => alert.memberId === member.memberId && POSITION_ALERT_TYPES.includes(alert.type),
+      )
+      .map((alert) => getAlertTitle(alert, { memberLabel: member.label, isOwn: isSelf })),
+  );
   const staleLines = statuses
     .filter(({ isSelf, contact }) => !isSelf && !contact?.isSharing)
     .map(
@@ -56,6 +66,11 @@ export function getEndWarnings({ statuses, openAlerts }) {
       tone: 'warning',
       title: `No recent position from ${formatCount(staleLines.length, 'teammate')}`,
       message: staleLines.join('\n'),
+    },
+    alertLines.length > 0 && {
+      tone: 'warning',
+      title: formatCount(alertLines.length, 'open alert'),
+      message: alertLines.join('\n'),
     },
   ].filter(Boolean);
 }

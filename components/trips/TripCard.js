@@ -33,7 +33,7 @@ function getMostUrgentBadge({ trip, openAlerts, isSharing }) {
   return getTripBadge(trip);
 }
 
-export function TripCard({ trip, onPress }) {
+export function TripCard({ trip, onPress, style }) {
   const { clock } = useServices();
   const units = useServiceState('settings', (state) => state.units);
   const isCurrent = useServiceState('trips', (state) => state.currentTripId === trip.id);
@@ -45,7 +45,7 @@ export function TripCard({ trip, onPress }) {
   const detailColor = isCurrent ? 'onBrand' : 'secondaryText';
 
   return (
-    <Touchable onPress={onPress} style={[styles.card, !isCurrent && styles.outlined]}>
+    <Touchable onPress={onPress} style={[styles.card, !isCurrent && styles.outlined, style]}>
       {isCurrent && (
         <LinearGradient
           colors={[colors.action, colors.brand]}
@@ -84,7 +84,6 @@ export function TripCard({ trip, onPress }) {
 
 const styles = StyleSheet.create({
   card: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,42 +1,43 @@
-import chunk from 'lodash/chunk.js';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../global/theme.js';
-import { GridRow } from '../ui/GridRow.js';
 import { Section } from '../ui/Section.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { useTabBarInset } from '../ui/useTabBarInset.js';
 import { TripCard } from './TripCard.js';
 
+/** A wide window shows the first of `sections` in its left half and the others in its right half. */
 export function TripList({ sections, header, emptyState, onOpenTrip }) {
-  const columnCount = useIsWide() ? 2 : 1;
+  const isSplit = useIsWide() && sections.length > 0;
   const paddingBottom = useTabBarInset() + spacing.lg;
 
+  const listProps = {
+    stickySectionHeadersEnabled: false,
+    renderSectionHeader: ({ section }) => <Section title={section.key} style={styles.title} />,
+    renderItem: ({ item: trip }) => (
+      <TripCard trip={trip} onPress={() => onOpenTrip(trip.id)} style={styles.card} />
+    ),
+    style: styles.pane,
+    contentContainerStyle: [styles.content, { paddingBottom }],
+  };
+
   return (
-    <SectionList
-      sections={sections.map(({ title, trips }) => ({
-        key: title,
-        data: chunk(trips, columnCount),
-      }))}
-      keyExtractor={(rowTrips) => rowTrips[0].id}
-      stickySectionHeadersEnabled={false}
-      renderSectionHeader={({ section }) => <Section title={section.key} style={styles.title} />}
-      renderItem={({ item: rowTrips }) => (
-        <GridRow columnCount={columnCount} style={styles.row}>
-          {rowTrips.map((trip) => (
-            <TripCard key={trip.id} trip={trip} onPress={() => onOpenTrip(trip.id)} />
-          ))}
-        </GridRow>
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
-    />
+    <View style={styles.panes}>
+      <SectionList
+        {...listProps}
+        sections={isSplit ? sections.slice(0, 1) : sections}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
+      {isSplit && <SectionList {...listProps} sections={sections.slice(1)} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
   content: { flexGrow: 1, paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
   title: { marginTop: 14 },
-  row: { marginTop: spacing.sm },
+  card: { marginTop: spacing.sm },
 });

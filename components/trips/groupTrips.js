@@ -3,17 +3,17 @@ import partition from 'lodash/partition.js';
 
 import { isPastTrip, isTrackable } from '../../shared/domain/trip.js';
 
-/** Returns the non-empty sections of the Trips list as `{ title, trips }`. */
+/** Returns the non-empty sections of the Trips list as SectionList's `{ key, data }`. */
 export function groupTrips(trips, currentTripId) {
   const [pastTrips, openTrips] = partition(trips, isPastTrip);
   const [activeTrips, upcomingTrips] = partition(openTrips, isTrackable);
 
   return [
-    { title: 'Active', trips: orderBy(activeTrips, (trip) => trip.id !== currentTripId) },
-    { title: 'Upcoming', trips: orderBy(upcomingTrips, 'plannedStart') },
+    { key: 'Active', data: orderBy(activeTrips, (trip) => trip.id !== currentTripId) },
+    { key: 'Upcoming', data: orderBy(upcomingTrips, 'plannedStart') },
     {
-      title: 'Past',
-      trips: orderBy(pastTrips, (trip) => trip.startedAt ?? trip.plannedStart, 'desc'),
+      key: 'Past',
+      data: orderBy(pastTrips, (trip) => trip.startedAt ?? trip.plannedStart, 'desc'),
     },
-  ].filter((section) => section.trips.length > 0);
+  ].filter((section) => section.data.length > 0);
 }

@@ -11,6 +11,7 @@ const BADGES_BY_STATE = {
 
 export function getTripBadge(trip) {
   if (trip.isRemoved) return { label: 'Removed', tone: 'neutral' };
+  if (trip.hasLostAccess) return BADGES_BY_STATE.ended;
   if (trip.leftAt !== null) return { label: 'Left', tone: 'neutral' };
   return BADGES_BY_STATE[trip.state];
 }

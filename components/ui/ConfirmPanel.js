@@ -3,7 +3,10 @@ import { Button } from './Button.js';
 import { FieldError } from './FieldError.js';
 import { Text } from './Text.js';
 
-/** Asks before an action that cannot be undone. `error` is the message of a failed attempt. */
+/**
+ * Asks before an action that cannot be undone. `error` is the message of a failed attempt.
+ * `children` are warnings, which come first so that a short window never scrolls them out of view.
+ */
 export function ConfirmPanel({
   isVisible,
   title,
@@ -35,8 +38,8 @@ export function ConfirmPanel({
         </>
       }
     >
-      {message ? <Text color="secondaryText">{message}</Text> : null}
       {children}
+      {message ? <Text color="secondaryText">{message}</Text> : null}
     </BottomPanel>
   );
 }

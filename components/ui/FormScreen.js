@@ -1,10 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, layouts, sizes, spacing } from '../../global/theme.js';
 import { Footer } from './Footer.js';
 import { IconButton } from './IconButton.js';
+import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { Text } from './Text.js';
 import { useSideInsets } from './useSideInsets.js';
 
@@ -21,8 +22,7 @@ export function FormScreen({
   const sideInsets = useSideInsets();
 
   return (
-    // Android draws edge to edge and does not resize the window, so it needs the padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardSafeView>
       <StatusBar style="dark" />
       <View style={[styles.header, sideInsets, { paddingTop: top }]}>
         <Text
@@ -49,15 +49,14 @@ export function FormScreen({
           <View style={[styles.content, !isFullWidth && layouts.readableColumn]}>{children}</View>
         </ScrollView>
       ) : (
-        <View style={[styles.screen, sideInsets]}>{children}</View>
+        <View style={[styles.body, sideInsets]}>{children}</View>
       )}
       {footer && <Footer isFullWidth={isFullWidth}>{footer}</Footer>}
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.surface },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,5 +65,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, marginLeft: spacing.lg },
   closeButton: { margin: spacing.xs },
+  body: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.lg },
 });

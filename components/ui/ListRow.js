@@ -27,7 +27,7 @@ export function ListRow({
       style={[styles.row, style]}
       {...containerProps}
     >
-      {icon ? <Icon name={icon} color={iconColor} /> : leading}
+      {icon ? <Icon name={icon} size={24} color={iconColor} /> : leading}
       <View style={styles.texts}>
         <Text variant="label" color={titleColor}>
           {title}

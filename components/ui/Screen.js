@@ -33,7 +33,7 @@ export function Screen({
   const background = { backgroundColor: colors[tone] };
 
   const header = headerContent && (
-    <View style={sideInsets}>
+    <View style={[styles.underPanel, background, sideInsets]}>
       <View style={styles.headerContent}>{headerContent}</View>
     </View>
   );
@@ -56,7 +56,7 @@ export function Screen({
         <View style={[styles.viewport, styles.roundedTop]}>
           <View style={styles.bottomOverscroll} />
           <ScrollView
-            contentContainerStyle={[styles.scrollContent, background]}
+            contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"
           >
             {header}
@@ -88,6 +88,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  underPanel: { marginBottom: -radii.panel, paddingBottom: radii.panel },
   headerContent: { paddingHorizontal: sizes.headerPadding, paddingBottom: sizes.headerPadding },
   viewport: { flex: 1, overflow: 'hidden' },
   roundedTop: { borderTopLeftRadius: radii.panel, borderTopRightRadius: radii.panel },

@@ -14,6 +14,7 @@ export function ProfileScreen({ navigation }) {
   return (
     <FormScreen
       title="Name and color"
+      isFullWidth
       onClose={navigation.goBack}
       footer={
         <>

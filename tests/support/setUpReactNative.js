@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup.js';
 
-import { Platform, ReactNativeVersion } from 'react-native';
+import { act } from '@testing-library/react-native';
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,6 +11,11 @@ jest.mock(
 // The Jest preset reports version 1000.0, for which React Navigation uses a deprecated module.
 const { major, minor } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor });
+
+// A screen transition updates the navigator's state when it finishes, which must happen in act().
+NativeModules.NativeAnimatedModule.startAnimatingNode = (_id, _nodeTag, _config, onEnd) => {
+  setTimeout(() => act(() => onEnd({ finished: true })));
+};
 
 // Hermes has no Buffer. If one exists while @exodus/bytes loads, it assumes Node and asks Expo's
 // UTF-8-only TextDecoder for other encodings.
