@@ -1,16 +1,20 @@
 import pick from 'lodash/pick.js';
 
 import { findMember } from '../trip.js';
+import { isAcknowledgementOf } from './acknowledgements.js';
 import { resolveAlert } from './alertRecord.js';
 
 /**
- * `arrivedAt` is the time of the latest delivery, retries included. An SOS that is undelivered or
- * still being retried at `endedAt` may be unknown to whoever ended the trip, so it stays open.
+ * The end of a trip resolves an SOS that was acknowledged or last delivered before it. One that is
+ * undelivered, or still being repeated, may be unknown to whoever ended the trip, so it stays open.
  */
-function isResolvedByTripEnd(event, trip) {
+function isResolvedByTripEnd({ alert, arrivedAt, events, trip }) {
   if (trip.state !== 'ended') return false;
-  const hasSenderLeft = findMember(trip, event.memberId)?.leftAt !== null;
-  return hasSenderLeft || (event.arrivedAt !== null && event.arrivedAt <= trip.endedAt);
+  const hasSenderLeft = Boolean(findMember(trip, alert.memberId)?.leftAt);
+  const wasSeen = events.some(
+    (event) => isAcknowledgementOf(event, alert) && event.createdAt <= trip.endedAt,
+  );
+  return hasSenderLeft || wasSeen || (arrivedAt !== null && arrivedAt <= trip.endedAt);
 }
 
 function createSosAlert(event, events, trip) {
@@ -28,7 +32,9 @@ function createSosAlert(event, events, trip) {
       kind === 'cancellation' && sosId === event.id && memberId === event.memberId,
   );
   if (cancellation) return resolveAlert(alert, cancellation.createdAt, 'cancelled');
-  if (isResolvedByTripEnd(event, trip)) return resolveAlert(alert, trip.endedAt, 'trip_ended');
+  if (isResolvedByTripEnd({ alert, arrivedAt: event.arrivedAt, events, trip })) {
+    return resolveAlert(alert, trip.endedAt, 'trip_ended');
+  }
   if (trip.leftAt !== null) return resolveAlert(alert, trip.leftAt, 'unmonitored');
   return alert;
 }

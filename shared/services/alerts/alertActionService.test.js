@@ -82,6 +82,19 @@ test('ending the trip resolves an SOS that had arrived', async () => {
   expect(ben.getAlerts()).toMatchObject([{ type: 'sos', resolution: 'trip_ended' }]);
 });
 
+test('a late repeat does not reopen an SOS that was acknowledged before the end', async () => {
+  const sosId = await ben.services.alertActions.raiseSos();
+  await flushPromises();
+  await ben.setIsOnline(false);
+  await ana.services.alertActions.acknowledgeAlert(sosId);
+  await ana.services.organizer.endTrip(tripId);
+  await advanceClock(MINUTE_MS);
+
+  await ben.setIsOnline(true);
+
+  expect([ana.getOpenAlerts(), ben.getOpenAlerts()]).toEqual([[], []]);
+});
+
 describe('an SOS that arrives after the end of the trip', () => {
   let sosId;
 
