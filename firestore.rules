@@ -32,8 +32,10 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    // The pattern is the whitespace of JavaScript's trim, which differs from the rules' own trim.
+    // Readers skip a member whose name fails the schema, so accepting one would hide that member.
     function isName(value, maxLength) {
-      return isText(value, maxLength) && value.trim().size() > 0;
+      return isText(value, maxLength) && !value.matches('[\\s\\v\\p{Z}\\x{FEFF}]*');
     }
 
     function isUuid(value) {

@@ -12,17 +12,20 @@ export const RATE_LIMITS = {
   tripCreation: { name: 'tripCreation', windowMs: HOUR_MS, maxPerUid: 50, maxPerAddress: 500 },
 };
 
+const INTERNAL_ADDRESS_RANGES = ['linkLocal', 'loopback', 'private', 'uniqueLocal', 'unspecified'];
+
 /**
- * Google's front end appends the peer's address to X-Forwarded-For; earlier entries come from the
- * client. An IPv6 subscriber controls a whole /64, which therefore counts as one address.
+ * Google's front end appends the client's address to X-Forwarded-For. The client can forge the
+ * entries before it, and internal proxies may follow it.
  */
 function getClientAddress(forwardedFor = '') {
-  const lastEntry = forwardedFor.split(',').at(-1).trim();
-  if (!ipaddr.isValid(lastEntry)) {
-    return null;
-  }
-  const address = ipaddr.process(lastEntry);
-  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+  const address = forwardedFor
+    .split(/[\s,]+/)
+    .filter((entry) => ipaddr.isValid(entry))
+    .map((entry) => ipaddr.process(entry))
+    .findLast((entry) => !INTERNAL_ADDRESS_RANGES.includes(entry.range()));
+  // An IPv6 subscriber controls a whole /64.
+  return address?.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address?.toString();
 }
 
 async function readCounter(transaction, { key, maxCount }, rateLimit, now) {

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { addAbortListener } from 'node:events';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -118,7 +119,10 @@ export async function startEmulators({
     await cleanup;
   }
 
-  signal?.addEventListener('abort', stop);
+  process.once('exit', stop);
+  if (signal) {
+    addAbortListener(signal, stop);
+  }
   try {
     await waitUntilReady(cli, onOutput);
   } catch (error) {

@@ -1,6 +1,5 @@
 // Runs a command with the addresses of fresh emulators in its environment, then stops them.
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execa } from 'execa';
 
 import { createInterruptSignal } from './createInterruptSignal.js';
 import { startEmulators } from './startEmulators.js';
@@ -14,13 +13,17 @@ if (!command) {
 const signal = createInterruptSignal();
 const emulators = await startEmulators({ signal });
 try {
-  const child = spawn(command, commandArguments, {
-    env: { ...process.env, ...emulators.environment, EXPO_UNSTABLE_HEADLESS: '1' },
+  const { exitCode, failed, shortMessage } = await execa(command, commandArguments, {
+    env: { ...emulators.environment, EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: 'inherit',
-    signal,
+    preferLocal: true,
+    cancelSignal: signal,
+    reject: false,
   });
-  const [exitCode] = await once(child, 'exit');
-  process.exitCode = exitCode ?? 1;
+  if (failed) {
+    console.error(shortMessage);
+    process.exitCode = exitCode || 1;
+  }
 } finally {
   await emulators.stop();
 }

@@ -8,6 +8,7 @@ import { findSharedTrip, getSharedView } from './sharedTrip.js';
 const GENERATED_DIRECTORY = new URL('../generated/', import.meta.url);
 const TILE_PATH_PATTERN = /\/tiles\/(\d{1,2}\/\d{1,4}\/\d{1,4})$/;
 const LINK_PATH_PATTERN = /(?<positions>\/positions)?\/(?<token>[0-9a-f]{32})$/;
+const INACTIVE_BODY = { message: 'This link is no longer active' };
 
 async function sendTile(response, tilePath) {
   response.set('Cache-Control', 'public, max-age=604800');
@@ -55,11 +56,10 @@ export const shareView = onRequest({ invoker: 'public' }, async (request, respon
   const now = Date.now();
   const { token, positions } = LINK_PATH_PATTERN.exec(request.path)?.groups ?? {};
   const tripSnapshot = token && (await findSharedTrip(token, now));
-  if (!tripSnapshot) {
-    await sendPage(request, response.status(410), 'inactivePage');
-  } else if (positions) {
-    response.json(await getSharedView(tripSnapshot, now));
+  response.status(tripSnapshot ? 200 : 410);
+  if (positions) {
+    response.json(tripSnapshot ? await getSharedView(tripSnapshot, now) : INACTIVE_BODY);
   } else {
-    await sendPage(request, response, 'familyPage');
+    await sendPage(request, response, tripSnapshot ? 'familyPage' : 'inactivePage');
   }
 });

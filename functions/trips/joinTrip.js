@@ -11,6 +11,8 @@ import { findTripByJoinCode } from './joinCodes.js';
 import { createMemberDocument, getMembersRef } from './members.js';
 
 const MAX_TYPED_CODE_LENGTH = 100;
+// Joins to one trip conflict over the member count, and a group scans the same code at once.
+const TRANSACTION_OPTIONS = { maxAttempts: 10 };
 
 const requestSchema = v.object({
   joinCode: v.pipe(v.string(), v.maxLength(MAX_TYPED_CODE_LENGTH), v.transform(normalizeJoinCode)),
@@ -60,7 +62,7 @@ export const joinTrip = defineCallable(requestSchema, async ({ joinCode, member 
       countGuess();
     }
     return snapshot;
-  });
+  }, TRANSACTION_OPTIONS);
   // Throwing inside the transaction would roll the counted guess back.
   if (!tripSnapshot) {
     throw createRefusal(REFUSALS.codeNotFound);

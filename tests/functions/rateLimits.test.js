@@ -72,6 +72,7 @@ describe('a limit of one attempt per second', () => {
 
   test.each([
     ['192.0.2.1', '198.51.100.7, 192.0.2.1'],
+    ['192.0.2.1', '192.0.2.1,10.0.0.1'],
     ['192.0.2.1', '::ffff:192.0.2.1'],
     ['2001:db8::1', '2001:db8:0:0:ffff::2'],
   ])('X-Forwarded-For %p and %p share a counter', async (firstHeader, secondHeader) => {
@@ -86,6 +87,7 @@ describe('a limit of one attempt per second', () => {
   test.each([
     ['192.0.2.1', '192.0.2.2'],
     ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+    ['192.0.2.1, 10.0.0.1', '192.0.2.2, 10.0.0.1'],
     [undefined, undefined],
   ])('X-Forwarded-For %p and %p share no counter', async (firstHeader, secondHeader) => {
     const rateLimit = createRateLimit();

@@ -2,16 +2,16 @@ import { readFile } from 'node:fs/promises';
 
 import { DAY_MS, HOUR_MS } from '../../functions/contract/time.js';
 import { collections } from '../../functions/firestore.js';
-import { addPosition, setUpSharedTrip } from './support/callers.js';
+import { addPosition, getShareViewUrl, setUpSharedTrip } from './support/callers.js';
 
-const { FUNCTIONS_EMULATOR_HOST, GCLOUD_PROJECT } = process.env;
-
-function fetchShareView(path) {
-  return fetch(`http://${FUNCTIONS_EMULATOR_HOST}/${GCLOUD_PROJECT}/us-central1/shareView/${path}`);
+async function fetchShareView(path) {
+  const response = await fetch(getShareViewUrl(path));
+  const body = Buffer.from(await response.arrayBuffer());
+  return { status: response.status, headers: response.headers, body };
 }
 
 async function fetchView(link) {
-  return (await fetchShareView(`positions/${link.token}`)).json();
+  return JSON.parse((await fetchShareView(`positions/${link.token}`)).body);
 }
 
 describe('positions', () => {
@@ -83,7 +83,7 @@ describe('link lifetime', () => {
       const response = await fetchShareView(prefix + link.token);
 
       expect(response.status).toBe(410);
-      expect(await response.text()).toContain('This link is no longer active');
+      expect(response.body.toString()).toContain('This link is no longer active');
     },
   );
 
@@ -92,11 +92,11 @@ describe('link lifetime', () => {
     async (token) => {
       const { organizer, link } = await setUpSharedTrip();
       await organizer.revokeShareLink(link.id);
-      const revokedBody = await (await fetchShareView(link.token)).text();
+      const revokedBody = (await fetchShareView(link.token)).body.toString();
 
       const response = await fetchShareView(token);
 
-      expect([response.status, await response.text()]).toEqual([410, revokedBody]);
+      expect([response.status, response.body.toString()]).toEqual([410, revokedBody]);
     },
   );
 
@@ -151,7 +151,7 @@ describe('tiles', () => {
 
     const response = await fetchShareView('tiles/0/0/0');
 
-    expect(Buffer.from(await response.arrayBuffer()).equals(expectedBytes)).toBe(true);
+    expect(response.body.equals(expectedBytes)).toBe(true);
   });
 
   test('a tile that the base map lacks has no content', async () => {

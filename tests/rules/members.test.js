@@ -132,6 +132,20 @@ describe('members', () => {
       ]);
     },
   );
+
+  test.each([
+    ['ASCII whitespace', ' \t\n\v\f\r', false],
+    ['Unicode spaces', '\u00a0\u2003\u2028\u3000\ufeff', false],
+    ['a control character', '\u0001', true],
+  ])(
+    'the rules and the schema agree on a name made of %s',
+    async (_description, displayName, expected) => {
+      const memberRef = teammate.client.doc(`${await seedTrip()}/members/${teammate.uid}`);
+
+      expect(await isAllowed(memberRef.update({ displayName }))).toBe(expected);
+      expect(v.is(profileSchema.entries.displayName, displayName)).toBe(expected);
+    },
+  );
 });
 
 describe('readiness', () => {

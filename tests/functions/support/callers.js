@@ -11,6 +11,7 @@ import { createTrip } from '../../../functions/trips/createTrip.js';
 import { joinTrip } from '../../../functions/trips/joinTrip.js';
 import { leaveTrip } from '../../../functions/trips/leaveTrip.js';
 import { removeMember } from '../../../functions/trips/removeMember.js';
+import '../../support/requireEmulators.js';
 import { createPositionDocument, TRIP_SETTINGS } from '../../support/serverDocuments.js';
 
 const redeemPurchase = defineRedeemPurchase(verifyFakeReceipt);
@@ -67,6 +68,11 @@ export async function setUpSharedTrip() {
   await trip.organizer.redeemPurchase();
   const { link } = await trip.organizer.createShareLink({ tripId: trip.tripId });
   return { ...trip, link };
+}
+
+export function getShareViewUrl(path) {
+  const origin = `http://${process.env.FUNCTIONS_EMULATOR_HOST}`;
+  return `${origin}/${process.env.GCLOUD_PROJECT}/us-central1/shareView/${path}`;
 }
 
 export function addPosition(tripRef, overrides) {

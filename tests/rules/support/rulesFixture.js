@@ -5,6 +5,7 @@ import { serverTimestamp, setLogLevel } from 'firebase/firestore';
 
 import { firestore } from '../../../functions/firestore.js';
 import { createMemberDocument } from '../../../functions/trips/members.js';
+import '../../support/requireEmulators.js';
 import { TRIP_SETTINGS } from '../../support/serverDocuments.js';
 
 export const LEFT_AT = 5000;
