@@ -102,6 +102,32 @@ describe('the own SOS', () => {
     expect(screen.queryByText(/Sent via|nearby/i)).toBeNull();
   });
 
+  test('shows on the tab bar button that it is not sent while offline', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    await raiseSos(ana);
+
+    await renderApp(ana, { routeName: 'Settings' });
+
+    expect(screen.getByRole('button', { name: 'SOS not sent' })).toBeOnTheScreen();
+  });
+
+  test('can be raised again after the end of the trip closed it', async () => {
+    const {
+      phones: [ana, ben],
+      tripId,
+      clock,
+    } = await createGroup();
+    await raiseSos(ben);
+    await renderApp(ben, { routeName: 'Sos' });
+    await act(() => ana.services.organizer.endTrip(tripId).then(flushPromises));
+    await act(() => clock.advance(MINUTE_MS));
+
+    await holdButton('Hold to send SOS', 3000);
+
+    expect(ana.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
+  });
+
   test('names the teammate who acknowledged it', async () => {
     const [ana, ben] = (await createGroup()).phones;
     const sosId = await raiseSos(ana);

@@ -30,7 +30,8 @@ export function DetailPane({ title, leading, badge, onClose, children }) {
           <Text
             role="heading"
             variant="title"
-            numberOfLines={2}
+            numberOfLines={1}
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={sizes.maxChromeFontScale}
             style={styles.title}
           >

@@ -6,6 +6,7 @@ import { MARKER_SIZE } from '../../shared/domain/radarLayout.js';
 import { MemberAvatar } from '../team/MemberAvatar.js';
 import { STATUS_BADGES } from '../team/teamText.js';
 import { Avatar } from '../ui/Avatar.js';
+import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
@@ -59,6 +60,9 @@ export function RadarMarker({ marker, labelBox, center, isSelected, onPress }) {
             )}
           </View>
         </View>
+        {hasAlert && (
+          <Icon name="alert-circle" size={16} color={accentColor} style={styles.alertIcon} />
+        )}
       </Touchable>
     </>
   );
@@ -68,6 +72,14 @@ const styles = StyleSheet.create({
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: radii.pill },
   outline: { padding: 1.5, borderRadius: radii.pill, backgroundColor: colors.surface },
+  alertIcon: {
+    position: 'absolute',
+    top: 1,
+    right: 1,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   labelBox: { pointerEvents: 'none' },
   label: {
     overflow: 'hidden',

@@ -1,12 +1,18 @@
+import { StyleSheet } from 'react-native';
+
 import { useServiceState } from '../../global/servicesContext.js';
+import { spacing } from '../../global/theme.js';
 import { useNow } from '../../global/useNow.js';
+import { formatDistance } from '../../shared/domain/format.js';
 import {
   clusterRadarTargets,
   getRingDistancesM,
   layOutRadarLabels,
+  layOutRingLabel,
 } from '../../shared/domain/radarLayout.js';
 import { getRelativePosition } from '../../shared/domain/teamStatus.js';
-import { getClusterLabel, estimateLabelWidth } from './radarLabels.js';
+import { Text } from '../ui/Text.js';
+import { estimateLabelWidth, getClusterLabel } from './radarLabels.js';
 import { RadarMarker } from './RadarMarker.js';
 import { RadarRings } from './RadarRings.js';
 
@@ -36,17 +42,26 @@ export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSele
     return { ...cluster, label, labelWidth: estimateLabelWidth(label) };
   });
   const labelBoxes = layOutRadarLabels(markers, viewport);
+  const rings = ringDistancesM.map((distanceM) => {
+    const ringRadius = (radius * distanceM) / rangeM;
+    const labelBox = layOutRingLabel(ringRadius, { markers, labelBoxes });
+    return { radius: ringRadius, label: formatDistance(distanceM, units), labelBox };
+  });
 
   return (
     <>
       <RadarRings
         viewport={viewport}
         radius={radius}
-        ringDistancesM={ringDistancesM}
+        rings={rings}
         headingDeg={headingDeg}
         isOwnPositionFresh={team.self.isFresh}
-        units={units}
       />
+      {rings.some((ring) => ring.labelBox === null) && (
+        <Text variant="metadata" allowFontScaling={false} style={styles.scale}>
+          {rings[0].label} per ring
+        </Text>
+      )}
       {markers.map((marker, index) => (
         <RadarMarker
           key={marker.targets[0].memberId}
@@ -60,3 +75,7 @@ export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSele
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  scale: { position: 'absolute', bottom: spacing.sm, left: spacing.lg },
+});

@@ -1,26 +1,21 @@
 import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 
 import { colors, fonts } from '../../global/theme.js';
-import { formatDistance } from '../../shared/domain/format.js';
 import { getRadarPoint } from '../../shared/domain/radarLayout.js';
 
 const NORTH_MARK_OFFSET = 13;
+const BASELINE_OFFSET = 5;
 const STROKE = { stroke: colors.action, strokeOpacity: 0.28 };
 
 /** The radar's background, with this phone at the origin. */
 export function RadarRings({
   viewport: { width, height },
   radius,
-  ringDistancesM,
+  rings,
   headingDeg,
   isOwnPositionFresh,
-  units,
 }) {
   const northPoint = getRadarPoint(radius + NORTH_MARK_OFFSET, -headingDeg);
-  const rings = ringDistancesM.map((distanceM) => ({
-    label: formatDistance(distanceM, units),
-    radius: (radius * distanceM) / ringDistancesM.at(-1),
-  }));
 
   return (
     <Svg aria-hidden width={width} height={height}>
@@ -38,22 +33,24 @@ export function RadarRings({
           <Line x1={-radius} x2={radius} {...STROKE} />
           <Line y1={-radius} y2={radius} {...STROKE} />
         </G>
-        {rings.map((ring) => (
-          <SvgText
-            key={ring.label}
-            x={-4}
-            y={15 - ring.radius}
-            textAnchor="end"
-            fontFamily={fonts.numeric}
-            fontSize={12}
-            fill={colors.secondaryText}
-          >
-            {ring.label}
-          </SvgText>
-        ))}
+        {rings
+          .filter((ring) => ring.labelBox !== null)
+          .map((ring) => (
+            <SvgText
+              key={ring.label}
+              x={ring.labelBox.x}
+              y={ring.labelBox.y + BASELINE_OFFSET}
+              textAnchor="middle"
+              fontFamily={fonts.numeric}
+              fontSize={12}
+              fill={colors.secondaryText}
+            >
+              {ring.label}
+            </SvgText>
+          ))}
         <SvgText
           x={northPoint.x}
-          y={northPoint.y + 5}
+          y={northPoint.y + BASELINE_OFFSET}
           textAnchor="middle"
           fontFamily={fonts.numericBold}
           fontSize={13}

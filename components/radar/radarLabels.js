@@ -12,16 +12,15 @@ const FIRST_WIDE_CODE_POINT = 0x2600;
 
 /** Names the most urgent of `targets`, and says what their marker's position alone would hide. */
 export function getClusterLabel([target, ...otherTargets], { rangeM, units, now }) {
-  const name = truncate(target.label, { length: MAX_NAME_LENGTH, omission: '…' });
-  const text = [
-    name,
+  const name = truncate(target.label, { length: MAX_NAME_LENGTH, omission: '…', separator: ' ' });
+  return [
+    otherTargets.length > 0 ? `${name} +${otherTargets.length}` : name,
     target.status === 'sos' && 'SOS',
     target.distanceM > rangeM && formatDistance(target.distanceM, units),
     !target.isFresh && formatAge(now - target.position.recordedAt),
   ]
     .filter(Boolean)
     .join(' · ');
-  return otherTargets.length > 0 ? `${text} +${otherTargets.length}` : text;
 }
 
 /** React Native cannot measure text before it is laid out, so this errs on the wide side. */

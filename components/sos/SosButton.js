@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '../../global/theme.js';
+import { isSosDelivered } from '../../shared/domain/alertDetails.js';
 import { BottomPanel } from '../ui/BottomPanel.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
@@ -12,7 +13,8 @@ import { useSosHold } from './useSosHold.js';
 /** The round button beside the tab bar. A hold raises the SOS; a shorter press opens its screen. */
 export function SosButton() {
   const navigation = useNavigation();
-  const isSosOpen = useOwnSos() !== undefined;
+  const ownSos = useOwnSos();
+  const statusText = ownSos && (isSosDelivered(ownSos) ? 'is on' : 'not sent');
   const openSosScreen = () => navigation.navigate('Sos');
   const hold = useSosHold({ onRaise: openSosScreen });
 
@@ -29,17 +31,17 @@ export function SosButton() {
       )}
       <Pressable
         role="button"
-        aria-label={isSosOpen ? 'SOS is on' : 'SOS'}
-        accessibilityHint={isSosOpen ? 'Shows your SOS' : 'Hold for 3 seconds to alert your team'}
+        aria-label={ownSos ? `SOS ${statusText}` : 'SOS'}
+        accessibilityHint={ownSos ? 'Shows your SOS' : 'Hold for 3 seconds to alert your team'}
         onPress={openSosScreen}
         style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-        {...(!isSosOpen && hold.pressableProps)}
+        {...(!ownSos && hold.pressableProps)}
       >
         <Text variant="title" color="onBrand" allowFontScaling={false} style={styles.title}>
           SOS
         </Text>
         <Text variant="caption" color="onBrand" allowFontScaling={false}>
-          {isSosOpen ? 'is on' : 'Hold'}
+          {statusText ?? 'Hold'}
         </Text>
       </Pressable>
       <BottomPanel

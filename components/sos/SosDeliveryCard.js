@@ -1,3 +1,4 @@
+import { isSosDelivered } from '../../shared/domain/alertDetails.js';
 import { getSosStatusText } from '../../shared/domain/alerts/alertText.js';
 import { formatTime } from '../../shared/domain/format.js';
 import { useAlertTrip } from '../alerts/useAlertTrip.js';
@@ -15,7 +16,7 @@ export function SosDeliveryCard({ sos }) {
 
   return (
     <Card aria-live="polite">
-      {!isSent && !isSeen && (
+      {!isSosDelivered(sos) && (
         <ListRow
           icon="alert-circle"
           iconColor="danger"

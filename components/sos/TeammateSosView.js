@@ -1,9 +1,5 @@
 import { useNow } from '../../global/useNow.js';
-import {
-  getAcknowledgementText,
-  getAlertHeading,
-  getResolutionText,
-} from '../../shared/domain/alertDetails.js';
+import { getAlertHeading } from '../../shared/domain/alertDetails.js';
 import { isOpenAlert } from '../../shared/domain/alerts/alertRecord.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { formatAge } from '../../shared/domain/format.js';
@@ -12,6 +8,7 @@ import { useIsOffline } from '../status/useIsOffline.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { Notice } from '../ui/Notice.js';
 import { SosLayout } from './SosLayout.js';
+import { SosSenderCard } from './SosSenderCard.js';
 
 export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
   const trip = useAlertTrip(sos);
@@ -21,7 +18,6 @@ export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
 
   const isOpen = isOpenAlert(sos);
   const memberLabel = getMemberLabel(trip, sos.memberId);
-  const acknowledgementText = getAcknowledgementText(sos, { trip, ownMemberId });
 
   return (
     <SosLayout
@@ -34,15 +30,7 @@ export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
       onBack={onBack}
       footer={footer}
     >
-      {isOpen ? (
-        <Notice
-          tone={acknowledgementText ? 'neutral' : 'danger'}
-          icon={acknowledgementText ? 'eye-check-outline' : 'alarm-light'}
-          title={acknowledgementText ?? 'Nobody has answered yet'}
-        />
-      ) : (
-        <Notice tone="neutral" title={getResolutionText(sos)} />
-      )}
+      <SosSenderCard sos={sos} trip={trip} />
       {isOpen && isOffline && (
         <Notice
           tone="warning"

@@ -52,7 +52,7 @@ export function LocationNotices() {
           tone="warning"
           icon="cellphone-lock"
           title="Keep the app open"
-          message="Updates stop when the app is closed or the phone is locked. Trailkin needs location all the time."
+          message="Updates stop when the app is closed or the phone is locked. Allow location at all times."
           {...getPermissionAction(
             location.backgroundPermission,
             device.requestBackgroundPermission,

@@ -1,5 +1,6 @@
 import { useServiceState } from '../../global/servicesContext.js';
 import { useNow } from '../../global/useNow.js';
+import { isOpenSos } from '../../shared/domain/alertDetails.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { AlertCard } from '../alerts/AlertCard.js';
 import { DetailPane } from '../live/DetailPane.js';
@@ -12,15 +13,17 @@ import { PositionCard } from './PositionCard.js';
 import { RelativePositionRow } from './RelativePositionRow.js';
 import { STATUS_BADGES } from './teamText.js';
 
-/** `focusedAlert` comes first and may be resolved, or concern a member who has since left. */
+/** `focusedAlert` may be resolved, or concern a member who has since left. */
 export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
   const units = useServiceState('settings', (state) => state.units);
   const now = useNow();
 
   const entry = team.entries.find((candidate) => candidate.memberId === memberId);
   const isSelf = entry === team.self;
+  // The banner above the pane already shows an open SOS, so the position comes first.
+  const topAlert = focusedAlert && !isOpenSos(focusedAlert) ? focusedAlert : null;
   const otherAlerts = team.openAlerts.filter(
-    (alert) => alert.memberId === memberId && alert.id !== focusedAlert?.id,
+    (alert) => alert.memberId === memberId && alert.id !== topAlert?.id,
   );
 
   return (
@@ -30,7 +33,7 @@ export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
       badge={<Badge {...(entry ? STATUS_BADGES[entry.status] : { label: 'Left the trip' })} />}
       onClose={onClose}
     >
-      {focusedAlert && <AlertCard alert={focusedAlert} />}
+      {topAlert && <AlertCard alert={topAlert} />}
       {entry?.position && (
         <PositionCard position={entry.position}>
           {!isSelf && <RelativePositionRow position={entry.position} />}

@@ -68,6 +68,11 @@ export function isOpenSos(alert) {
   return alert.type === 'sos' && isOpenAlert(alert);
 }
 
+/** An acknowledgement proves delivery even if the sender's own request timed out. */
+export function isSosDelivered(sos) {
+  return Object.keys(sos.sentAtByPath).length > 0 || sos.acknowledgements.length > 0;
+}
+
 /** Returns the later of the alert's own fix and `newestPosition`, or null if neither exists. */
 export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }, newestPosition = null) {
   if ([lat, lon, accuracyM, fixRecordedAt].includes(null)) return newestPosition;

@@ -3,16 +3,17 @@ import { METERS_PER_FOOT, METERS_PER_MILE } from './format.js';
 import { RADIANS_PER_DEGREE } from './geo.js';
 
 export const MARKER_SIZE = 32;
-export const LABEL_HEIGHT = 18;
 
+const LABEL_HEIGHT = 18;
+const RING_LABEL_WIDTH = 40;
 const RING_COUNT = 3;
 
 // The smallest step keeps GPS noise from spreading a resting group across the whole radar.
 const RING_STEPS_M = {
-  metric: [20, 50, 100, 200, 400, 600, 1000, 2000, 4000, 10_000],
+  metric: [20, 30, 50, 100, 150, 200, 300, 400, 600, 800, 1000, 1500, 2000, 3000, 5000, 10_000],
   imperial: [
-    ...[50, 100, 300].map((feet) => feet * METERS_PER_FOOT),
-    ...[0.1, 0.2, 0.3, 0.5, 1, 2, 6].map((miles) => miles * METERS_PER_MILE),
+    ...[50, 100, 200, 300].map((feet) => feet * METERS_PER_FOOT),
+    ...[0.1, 0.2, 0.3, 0.5, 0.7, 1, 1.5, 2, 3, 6].map((miles) => miles * METERS_PER_MILE),
   ],
 };
 
@@ -53,6 +54,10 @@ function isOverlapping(first, second) {
   );
 }
 
+function getMarkerBox({ x, y }) {
+  return { x, y, width: MARKER_SIZE, height: MARKER_SIZE };
+}
+
 function listLabelCandidates({ x, y, labelWidth }) {
   const offsetX = (MARKER_SIZE + labelWidth) / 2 + 1;
   const offsetY = (MARKER_SIZE + LABEL_HEIGHT) / 2 + 1;
@@ -69,12 +74,7 @@ function listLabelCandidates({ x, y, labelWidth }) {
  * inside the viewport and overlaps no marker or earlier label, or null where none fits.
  */
 export function layOutRadarLabels(markers, { width, height }) {
-  const occupiedBoxes = markers.map(({ x, y }) => ({
-    x,
-    y,
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-  }));
+  const occupiedBoxes = markers.map(getMarkerBox);
   const isInViewport = (box) =>
     Math.abs(box.x) + box.width / 2 <= width / 2 && Math.abs(box.y) + box.height / 2 <= height / 2;
   const isFree = (box) => !occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox));
@@ -84,4 +84,19 @@ export function layOutRadarLabels(markers, { width, height }) {
     if (labelBox) occupiedBoxes.push(labelBox);
     return labelBox ?? null;
   });
+}
+
+/**
+ * Returns the box of a ring's distance label, or null if a marker or a label overlaps it, because
+ * a partly covered "1.2 km" reads as "2 km".
+ */
+export function layOutRingLabel(ringRadius, { markers, labelBoxes }) {
+  const box = {
+    x: -RING_LABEL_WIDTH / 2 - 2,
+    y: LABEL_HEIGHT / 2 + 2 - ringRadius,
+    width: RING_LABEL_WIDTH,
+    height: LABEL_HEIGHT,
+  };
+  const occupiedBoxes = [...markers.map(getMarkerBox), ...labelBoxes.filter(Boolean)];
+  return occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox)) ? null : box;
 }

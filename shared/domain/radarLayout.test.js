@@ -1,4 +1,9 @@
-import { clusterRadarTargets, getRingDistancesM, layOutRadarLabels } from './radarLayout.js';
+import {
+  clusterRadarTargets,
+  getRingDistancesM,
+  layOutRadarLabels,
+  layOutRingLabel,
+} from './radarLayout.js';
 
 const NORTH_UP = { radius: 150, rangeM: 600, headingDeg: 0 };
 const VIEWPORT = { width: 390, height: 340 };
@@ -79,5 +84,15 @@ describe('layOutRadarLabels', () => {
     const labelBoxes = layOutRadarLabels([{ x: 0, y: 0, labelWidth: 400 }], VIEWPORT);
 
     expect(labelBoxes).toEqual([null]);
+  });
+});
+
+describe('layOutRingLabel', () => {
+  test('puts the label inside the top of its ring', () => {
+    expect(layOutRingLabel(100, { markers: [], labelBoxes: [] })).toMatchObject({ x: -22, y: -89 });
+  });
+
+  test('returns null when a marker covers part of the label', () => {
+    expect(layOutRingLabel(100, { markers: [{ x: -50, y: -90 }], labelBoxes: [null] })).toBeNull();
   });
 });
