@@ -11,14 +11,21 @@ export function FamilyShareScreen({ navigation, route }) {
   // Revoking never needs Trailkin Plus, and revoking the last link must not bring up the paywall.
   const [hadActiveLink] = useState(hasActiveLink);
 
-  const content = (
-    <Screen title="Family Share" subtitle={selectedTrip?.name} onBack={navigation.goBack}>
-      {selectedTrip ? (
-        <TripShareLinks key={selectedTrip.id} trip={selectedTrip} />
-      ) : (
-        <ShareableTrips trips={trips} />
-      )}
-    </Screen>
+  return (
+    <PlusGate isExempt={hasActiveLink || hadActiveLink}>
+      {' '}
+      <Screen
+        title="Family Share"
+        subtitle={selectedTrip?.name}
+        onBack={navigation.goBack}
+        isFullWidth={Boolean(selectedTrip)}
+      >
+        {selectedTrip ? (
+          <TripShareLinks key={selectedTrip.id} trip={selectedTrip} />
+        ) : (
+          <ShareableTrips trips={trips} />
+        )}
+      </Screen>
+    </PlusGate>
   );
-  return hadActiveLink ? content : <PlusGate>{content}</PlusGate>;
 }

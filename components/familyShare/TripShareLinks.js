@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useServiceState } from '../../global/servicesContext.js';
+import { Columns } from '../ui/Columns.js';
 import { Notice } from '../ui/Notice.js';
 import { Section } from '../ui/Section.js';
 import { ActiveLinks } from './ActiveLinks.js';
@@ -10,7 +11,7 @@ export function TripShareLinks({ trip }) {
   const navigation = useNavigation();
   const isPaid = useServiceState('entitlement', (state) => state.isPaid);
 
-  return (
+  const newLinkColumn = (
     <>
       <Notice
         icon="eye-outline"
@@ -29,9 +30,13 @@ export function TripShareLinks({ trip }) {
           />
         )}
       </Section>
-      <Section title="Active links">
-        <ActiveLinks trip={trip} />
-      </Section>
     </>
   );
+  const activeLinksColumn = (
+    <Section title="Active links">
+      <ActiveLinks trip={trip} />
+    </Section>
+  );
+
+  return <Columns first={newLinkColumn} second={activeLinksColumn} />;
 }

@@ -1,5 +1,6 @@
 import { useServiceState } from '../../global/servicesContext.js';
 import { Button } from '../ui/Button.js';
+import { Columns } from '../ui/Columns.js';
 import { FormScreen } from '../ui/FormScreen.js';
 import { Notice } from '../ui/Notice.js';
 import { EntitlementNotice } from './EntitlementNotice.js';
@@ -21,16 +22,23 @@ export function Paywall({ onClose }) {
     <FormScreen
       title="Trailkin Plus"
       onClose={onClose}
+      isFullWidth
       footer={
         canBuy ? <PurchaseButtons paywall={paywall} /> : <Button label="Done" onPress={onClose} />
       }
     >
       <EntitlementNotice />
-      <PlusFeatures />
-      {canBuy && <PlanPicker paywall={paywall} />}
-      <Notice
-        icon="shield-check"
-        message="SOS, safety alerts and the team radar are always free."
+      <Columns
+        first={<PlusFeatures />}
+        second={
+          <>
+            {canBuy && <PlanPicker paywall={paywall} />}
+            <Notice
+              icon="shield-check"
+              message="SOS, safety alerts and the team radar are always free."
+            />
+          </>
+        }
       />
     </FormScreen>
   );

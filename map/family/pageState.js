@@ -62,6 +62,6 @@ export function getNotice({ view, hasConnectionFailure }) {
   const lastUpdate = view ? ` It last updated on ${formatDateTime(view.serverTime)}.` : '';
   return {
     title: 'This page has lost its connection',
-    message: `The problem is between this device and Trailkin, not with the hikers’ phones. The page keeps trying.${lastUpdate}`,
+    message: `This device cannot reach Trailkin, so the hikers may have sent newer positions. The page keeps trying.${lastUpdate}`,
   };
 }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js';
 import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 import * as v from 'valibot';
@@ -37,7 +38,10 @@ export function createEntitlementService({ billing, backend, connection, secureS
   }
 
   function publishStatus() {
-    store.setState(getStatus());
+    const status = getStatus();
+    if (!isEqual(status, store.getState())) {
+      store.setState(status);
+    }
   }
 
   async function loadRecord() {
@@ -157,7 +161,7 @@ export function createEntitlementService({ billing, backend, connection, secureS
     eraseData: () =>
       runExclusively(async () => {
         record = EMPTY_RECORD;
-        store.setState(store.getInitialState());
+        publishStatus();
         await secureStore.deleteItem(STORAGE_KEY);
       }),
   };
