@@ -1,5 +1,12 @@
-// `progress` is null or { progressM, isOnRoute }, as reduceRouteProgress returns it.
+// `progress` is null or { progressM, remainingM, isOnRoute, isReversed }, from reduceRouteProgress.
 import sortBy from 'lodash/sortBy.js';
+
+/** Returns the distance along the route as counted by someone who walks in the given direction. */
+function getProgressInDirectionM(progress, isReversed) {
+  return Boolean(progress.isReversed) === Boolean(isReversed)
+    ? progress.progressM
+    : progress.remainingM;
+}
 
 /**
  * Takes [{ memberId, progress, isStale }] and returns the distance along the route from first to
@@ -8,24 +15,28 @@ import sortBy from 'lodash/sortBy.js';
  * those without progress.
  */
 export function getGroupSpread(members) {
-  const locatedMembers = sortBy(
-    members.filter(({ progress }) => Number.isFinite(progress?.progressM)),
-    ({ progress }) => progress.progressM,
-  );
+  const locatedMembers = members.filter(({ progress }) => Number.isFinite(progress?.progressM));
   if (locatedMembers.length < 2) return null;
-  const first = locatedMembers.at(-1);
-  const last = locatedMembers[0];
+
+  const reversedCount = locatedMembers.filter(({ progress }) => progress.isReversed).length;
+  const isGroupReversed = reversedCount > locatedMembers.length / 2;
+  const getProgressM = ({ progress }) => getProgressInDirectionM(progress, isGroupReversed);
+  const sortedMembers = sortBy(locatedMembers, getProgressM);
+  const first = sortedMembers.at(-1);
+  const last = sortedMembers[0];
+  const uncertainMembers = members.filter(
+    ({ progress, isStale }) => isStale || !progress?.isOnRoute,
+  );
   return {
     firstMemberId: first.memberId,
     lastMemberId: last.memberId,
-    spreadM: first.progress.progressM - last.progress.progressM,
-    uncertainCount: members.filter(({ progress, isStale }) => isStale || !progress?.isOnRoute)
-      .length,
+    spreadM: getProgressM(first) - getProgressM(last),
+    uncertainCount: uncertainMembers.length,
   };
 }
 
 /** Returns how far a teammate is ahead (positive) or behind; null unless both are on the route. */
 export function getLeadM(progress, ownProgress) {
   if (!progress?.isOnRoute || !ownProgress?.isOnRoute) return null;
-  return progress.progressM - ownProgress.progressM;
+  return getProgressInDirectionM(progress, ownProgress.isReversed) - ownProgress.progressM;
 }

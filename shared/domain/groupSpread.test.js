@@ -44,3 +44,19 @@ test('the lead of a teammate who is off the route is unknown', () => {
 
   expect(leadM).toBeNull();
 });
+
+test('two members who set off opposite ways are not counted as together', () => {
+  const progress = { progressM: 2000, remainingM: 8000, isOnRoute: true };
+  const members = [
+    { memberId: 'ana', progress: { ...progress, isReversed: false } },
+    { memberId: 'ben', progress: { ...progress, isReversed: true } },
+  ];
+
+  expect(getGroupSpread(members).spreadM).toBe(6000);
+});
+
+test('the lead of a teammate who walks the other way is counted in my direction', () => {
+  const ownProgress = { progressM: 2000, remainingM: 8000, isOnRoute: true, isReversed: false };
+
+  expect(getLeadM({ ...ownProgress, isReversed: true }, ownProgress)).toBe(6000);
+});

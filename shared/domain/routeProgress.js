@@ -1,6 +1,8 @@
 // Where a route passes the same spot twice, the nearest point does not identify the leg. This is
 // online Viterbi map matching: each candidate is a distance along the route with the cost of the
 // most plausible walk that leads there. Costs are in meters, and the cheapest candidate is reported.
+import clamp from 'lodash/clamp.js';
+import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import uniqBy from 'lodash/uniqBy.js';
 
@@ -14,12 +16,19 @@ const MAX_CANDIDATE_COUNT = 8;
 const CANDIDATE_SPACING_M = 25;
 const LINEAR_COST_RANGE_M = 100;
 const DETOUR_COST_WEIGHT = 0.2;
+// These favor the route's own direction where both fit, as on any out-and-back.
+const REVERSED_INITIAL_COST = 400;
+const REVERSED_COST_WEIGHT = 0.2;
 
 const INITIAL_STATE = {
   progressM: null,
   remainingM: null,
   isOnRoute: false,
-  candidates: [{ progressM: 0, cost: 0 }],
+  isReversed: false,
+  candidates: [
+    { progressM: 0, isReversed: false, cost: 0 },
+    { progressM: 0, isReversed: true, cost: REVERSED_INITIAL_COST },
+  ],
   /** The fix at which `candidates` were computed. */
   referenceFix: null,
 };
@@ -37,41 +46,58 @@ function getTransitionCost(advanceM, { displacementM, walkableM }) {
   return backwardCost + detourCost + excessSpeedCost;
 }
 
-/** Returns the candidates at `position`, cheapest first. */
-function rankCandidates(state, position, matches) {
-  const referenceFix = state.referenceFix ?? position;
-  const elapsedS = (position.recordedAt - referenceFix.recordedAt) / SECOND_MS;
-  const movement = {
-    displacementM: getDistanceM(referenceFix, position),
+function getMovement(earlierFix, laterFix) {
+  const elapsedS = (laterFix.recordedAt - earlierFix.recordedAt) / SECOND_MS;
+  return {
+    displacementM: getDistanceM(earlierFix, laterFix),
     walkableM: elapsedS * MAX_WALKING_SPEED_M_PER_S,
   };
-  const candidates = matches.map(({ progressM, distanceM }) => {
-    const pathCosts = state.candidates.map(
+}
+
+/** Returns the best successors of the candidates that walk the route in one direction. */
+function extendCandidates(allCandidates, { isReversed, matches, movement, lengthM }) {
+  const predecessors = allCandidates.filter((candidate) => candidate.isReversed === isReversed);
+  const directionCost = isReversed
+    ? REVERSED_COST_WEIGHT * getDistanceCost(movement.displacementM)
+    : 0;
+  const successors = matches.map((match) => {
+    const progressM = isReversed ? lengthM - match.progressM : match.progressM;
+    const pathCosts = predecessors.map(
       (previous) => previous.cost + getTransitionCost(progressM - previous.progressM, movement),
     );
-    return { progressM, cost: Math.min(...pathCosts) + distanceM };
+    return {
+      progressM,
+      isReversed,
+      cost: Math.min(...pathCosts) + match.distanceM + directionCost,
+    };
   });
-  const distinctCandidates = uniqBy(sortBy(candidates, 'cost'), ({ progressM }) =>
+  const distinctSuccessors = uniqBy(sortBy(successors, 'cost'), ({ progressM }) =>
     Math.round(progressM / CANDIDATE_SPACING_M),
   );
-  return distinctCandidates.slice(0, MAX_CANDIDATE_COUNT);
+  return distinctSuccessors.slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /**
  * Tracks one member along the route. `progressM` and `remainingM` are null until a fix lies within
  * `deviationM` of it. While `isOnRoute` is false (too far, or too inaccurate to tell), they keep
- * their last values.
+ * their last values. If `isReversed`, the member walks from finish to start, and both count that way.
  */
 export function reduceRouteProgress(state = INITIAL_STATE, position, { routeIndex, deviationM }) {
   if (!routeIndex) return INITIAL_STATE;
   const matches = isUsableFix(position) ? findRouteMatches(routeIndex, position, deviationM) : [];
   if (matches.length === 0) return { ...state, isOnRoute: false };
 
-  const candidates = rankCandidates(state, position, matches);
-  const progressM = Math.min(candidates[0].progressM, routeIndex.lengthM);
-  const progress = { progressM, remainingM: routeIndex.lengthM - progressM, isOnRoute: true };
-
+  const { lengthM } = routeIndex;
   const { referenceFix } = state;
+  const movement = getMovement(referenceFix ?? position, position);
+  const candidates = [false, true].flatMap((isReversed) =>
+    extendCandidates(state.candidates, { isReversed, matches, movement, lengthM }),
+  );
+  const bestCandidate = minBy(candidates, 'cost');
+  const progressM = clamp(bestCandidate.progressM, 0, lengthM);
+  const { isReversed } = bestCandidate;
+  const progress = { progressM, remainingM: lengthM - progressM, isOnRoute: true, isReversed };
+
   const isStationary =
     referenceFix && !isGap(referenceFix, position) && !isBeyondGpsError(position, referenceFix);
   if (isStationary) {

@@ -97,6 +97,22 @@ test('an hour of waiting on the last meters of a loop does not finish it', () =>
   expect(getProgress(loop, stop).progressM).toBeCloseTo(0, 0);
 });
 
+test('a loop that is walked in reverse counts from its finish', () => {
+  const loop = createRoute([{}, { northM: 3000 }, { eastM: 4000 }, {}]);
+
+  const state = getProgress(loop, createWalk({ toS: 300, speedMPerS: 1 }));
+
+  expect(state).toMatchObject({ progressM: expect.closeTo(300, 0), isReversed: true });
+});
+
+test('turning back on a one-way route lowers progress', () => {
+  const route = createRoute([{ eastM: 0 }, { eastM: 5000 }]);
+  const outbound = createWalk({ toS: 3000, speedMPerS: 1 });
+  const inbound = createWalk({ fromS: 3030, toS: 5400, eastM: 2970, speedMPerS: -1 });
+
+  expect(getProgress(route, [...outbound, ...inbound]).progressM).toBeCloseTo(600, 0);
+});
+
 test('a fix that is nearer to the next switchback does not skip ahead', () => {
   const route = createRoute([{}, { eastM: 400 }, { eastM: 400, northM: 20 }, { northM: 20 }]);
   const walk = createWalk({ toS: 120, speedMPerS: 1 });
