@@ -6,7 +6,6 @@ import { formatCount, formatDistance, formatElevation } from '../../shared/domai
 import { RouteThumbnail } from '../trips/RouteThumbnail.js';
 import { joinDetails } from '../trips/tripText.js';
 import { Card } from '../ui/Card.js';
-import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { formatTripPeriod } from './historyText.js';
@@ -27,7 +26,7 @@ export function HistoryCard({ trip, onPress }) {
   return (
     <Card style={styles.card}>
       <Touchable onPress={onPress} style={styles.row}>
-        <RouteThumbnail path={routeSummary?.thumbnailPath} />
+        <RouteThumbnail path={routeSummary?.thumbnailPath} size={64} />
         <View style={styles.texts}>
           <Text variant="label" numberOfLines={2}>
             {trip.name}
@@ -43,7 +42,6 @@ export function HistoryCard({ trip, onPress }) {
             <Text variant="metadata">{formatRouteSummary(routeSummary, units)}</Text>
           )}
         </View>
-        <Icon name="play-circle-outline" color="action" />
       </Touchable>
     </Card>
   );

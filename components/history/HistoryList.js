@@ -26,7 +26,7 @@ export function HistoryList({ onOpenTrip }) {
     );
   }
 
-  const trips = sections.flatMap((section) => section.trips).filter(hasHistory);
+  const trips = sections.flatMap((section) => section.data).filter(hasHistory);
   return (
     <FlatList
       data={chunk(trips, columnCount)}

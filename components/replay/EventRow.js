@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   body: { flex: 1 },
   heading: {

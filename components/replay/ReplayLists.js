@@ -64,6 +64,6 @@ export function ReplayLists({ trip, replay, timeMs, onSelectTrack, onSelectEvent
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg },
-  picker: { marginTop: spacing.sm },
+  content: { paddingHorizontal: spacing.xs },
+  picker: { marginTop: spacing.sm, marginHorizontal: spacing.md },
 });
