@@ -9,6 +9,11 @@ export function createElement(tagName, className, ...children) {
   return element;
 }
 
+/** Assigning `textContent` invalidates the layout even when the text is the same. */
+export function setText(element, text) {
+  if (element.textContent !== text) element.textContent = text;
+}
+
 /** `iconPath` is the SVG path of a Material Design icon. */
 export function createIcon(iconPath) {
   const icon = L.SVG.create('svg');

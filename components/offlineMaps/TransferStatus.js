@@ -23,23 +23,26 @@ export function TransferStatus() {
   return (
     <Card isPadded>
       <View style={styles.header}>
-        <View style={styles.texts}>
-          <Text variant="label" numberOfLines={2}>
-            {transfer.fileName || 'Map package'}
-          </Text>
-          <Text variant="metadata">{getProgressText(transfer)}</Text>
-        </View>
+        <Text variant="label" numberOfLines={2} style={styles.fileName}>
+          {transfer.fileName || 'Map package'}
+        </Text>
+
         <Button variant="text" label="Cancel" onPress={mapPackages.cancelTransfer} />
       </View>
       {transfer.totalBytes > 0 && (
         <ProgressBar label="Map progress" ratio={transfer.bytesWritten / transfer.totalBytes} />
       )}
-      <Text variant="metadata">Keep Trailkin open until this is done.</Text>
+      <View>
+        <Text variant="metadata" color="text">
+          {getProgressText(transfer)}
+        </Text>
+        <Text variant="metadata">Keep Trailkin open until this is done.</Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
+  fileName: { flex: 1 },
 });

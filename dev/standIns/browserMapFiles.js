@@ -6,10 +6,18 @@ import { downloadBytes } from './downloadBytes.js';
 
 const PACKAGE_PATH_PREFIX = '/map-packages/';
 
-/** An in-memory database cannot use WAL, so header bytes 18 and 19 select the rollback journal. */
 async function openInMemory(response) {
   const bytes = new Uint8Array(await response.arrayBuffer());
-  return deserializeDatabaseAsync(bytes.fill(1, 18, 20));
+  // An in-memory database cannot use WAL, so header bytes 18 and 19 select the rollback journal.
+  const database = await deserializeDatabaseAsync(bytes.fill(1, 18, 20));
+  return {
+    getFirstAsync: (sql, params) => database.getFirstAsync(sql, params),
+    getAllAsync: (sql, params) => database.getAllAsync(sql, params),
+    closeAsync: () => database.closeAsync(),
+    // Skips creating the tile index: in a browser, a deserialized database that grows overruns its
+    // buffer and corrupts expo-sqlite's heap.
+    execAsync: async () => {},
+  };
 }
 
 /** The mapFiles adapter for a browser. Packages persist in Cache Storage and open in memory. */

@@ -1,14 +1,17 @@
 import * as L from 'leaflet';
 
+import { MINUTE_MS } from '../../functions/contract/time.js';
 import { formatAge, getInitials } from '../../shared/domain/format.js';
 import { isStale } from '../../shared/domain/trip.js';
-import { createElement } from '../elements.js';
+import { createElement, setText } from '../elements.js';
 import { createCallout } from './callout.js';
 import { estimateTextWidthPx } from './labelLayout.js';
 
 const TOUCH_TARGET_PX = 48;
 /** Matches the max-width of `.member-name`. */
 const MAX_NAME_WIDTH_PX = 76;
+/** A replay shows only ages beyond the reporting interval, because the others would flicker. */
+const MIN_REPLAY_AGE_MS = 3 * MINUTE_MS;
 
 function getBox(captionWidthPx) {
   const halfWidthPx = Math.max(TOUCH_TARGET_PX, captionWidthPx) / 2;
@@ -16,19 +19,23 @@ function getBox(captionWidthPx) {
 }
 
 /** Returns what the team layer needs to lay out and draw a member. */
-export function describeMember(member, { timeMs, selectedMemberId }) {
+export function describeMember(member, { timeMs, tracks, selectedMemberId }) {
   const name = member.isSelf ? 'You' : member.label;
-  const age = formatAge(timeMs - member.position.recordedAt);
+  const ageMs = timeMs - member.position.recordedAt;
+  const age = tracks && ageMs < MIN_REPLAY_AGE_MS ? '' : formatAge(ageMs);
+  const ageSuffix = age && ` · ${age}`;
   const isSelected = member.memberId === selectedMemberId;
   const nameWidthPx = Math.min(estimateTextWidthPx(name), MAX_NAME_WIDTH_PX);
-  const namedBox = getBox(nameWidthPx + estimateTextWidthPx(` · ${age}`));
+  const namedBox = getBox(nameWidthPx + estimateTextWidthPx(ageSuffix));
   const smallestBox = isSelected ? namedBox : getBox(estimateTextWidthPx(age));
   return {
     ...member,
     key: `member:${member.memberId}`,
     point: member.position,
     name,
+    ageMs,
     age,
+    ageSuffix,
     isSelected,
     isHollow: isStale(member.position, timeMs),
     namedBox,
@@ -55,13 +62,16 @@ function createMemberMarker(leafletMap, { onClick }) {
 
   return {
     render(badge) {
-      const { label, name, age, color, position, latLng, isHollow, isSelected } = badge;
+      const { label, name, ageMs, color, position, latLng, isHollow, isSelected } = badge;
       const hasName = badge.placement?.box === badge.namedBox;
-      disc.textContent = getInitials(label);
-      nameText.textContent = hasName ? name : '';
-      ageText.textContent = hasName ? ` · ${age}` : age;
+      setText(disc, getInitials(label));
+      setText(nameText, hasName ? name : '');
+      setText(ageText, hasName ? badge.ageSuffix : badge.age);
       button.classList.toggle('is-self', Boolean(badge.isSelf));
-      button.setAttribute('aria-label', `${name}, ${isHollow ? 'last seen ' : ''}${age} ago`);
+      button.setAttribute(
+        'aria-label',
+        `${name}, ${isHollow ? 'last seen ' : ''}${formatAge(ageMs)} ago`,
+      );
       button.setAttribute('aria-pressed', isSelected);
       callout.render(badge);
       accuracyCircle.setStyle({ color }).setLatLng(latLng);

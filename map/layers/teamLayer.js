@@ -42,8 +42,12 @@ function getButtonBox(container) {
  */
 export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
   let entriesByKey = new Map();
+  let buttonBox = null;
 
-  function render(state) {
+  function render(state, changedKeys) {
+    // Measuring forces a layout, which a replay cannot afford on every frame.
+    if (changedKeys.includes('viewBounds')) buttonBox = getButtonBox(leafletMap.getContainer());
+
     const badges = getBadges(state).map((badge) => {
       const latLng = toLatLng(badge.point, state.referenceLon);
       const anchor = leafletMap.latLngToContainerPoint(latLng);
@@ -52,7 +56,7 @@ export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
     const size = leafletMap.getSize();
     const placements = layOutBadges(badges, {
       viewBox: { left: 0, top: 0, right: size.x, bottom: size.y },
-      reservedBoxes: [getButtonBox(leafletMap.getContainer())],
+      reservedBoxes: [buttonBox],
     });
 
     const coveredBoxes = [];

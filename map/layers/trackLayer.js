@@ -4,7 +4,7 @@ import { getTrackPositionAt, splitTrackAtGaps } from '../../shared/domain/track.
 import { toLatLngs } from '../latLng.js';
 
 /** A frame redraws only the chunk that `timeMs` falls in, so its cost is the same on a long trip. */
-const CHUNK_EDGE_COUNT = 200;
+const CHUNK_EDGE_COUNT = 400;
 
 /** Consecutive chunks of a segment share one position. */
 function splitIntoChunks(segment) {
@@ -25,18 +25,15 @@ function createTrackLine(group, { positions, referenceLon }) {
     .flatMap(splitIntoChunks)
     .map((chunkPositions) => ({ positions: chunkPositions, line: addLine(chunkPositions) }));
   const partialLine = addLine([]);
-
-  function styleLine(line, color, opacity) {
-    if (line.options.color !== color || line.options.opacity !== opacity) {
-      line.setStyle({ color, opacity });
-    }
-  }
+  const lines = [...chunks.map((chunk) => chunk.line), partialLine];
 
   return function renderTrackLine({ timeMs, color }) {
+    if (color !== partialLine.options.color) lines.forEach((line) => line.setStyle({ color }));
+
     let partialPositions = [];
     for (const chunk of chunks) {
       const isComplete = chunk.positions.at(-1).recordedAt <= timeMs;
-      styleLine(chunk.line, color, isComplete ? 1 : 0);
+      chunk.line.getElement().classList.toggle('is-upcoming', !isComplete);
       if (!isComplete && chunk.positions[0].recordedAt <= timeMs) {
         partialPositions = [
           ...chunk.positions.filter((position) => position.recordedAt <= timeMs),
@@ -44,7 +41,6 @@ function createTrackLine(group, { positions, referenceLon }) {
         ];
       }
     }
-    styleLine(partialLine, color, 1);
     partialLine.setLatLngs(toLatLngs(partialPositions, referenceLon));
   };
 }

@@ -15,9 +15,6 @@
 
 /* createMap defines a custom property for each color of the theme. */
 .map.leaflet-container {
-  --halo:
-    0 0 2px var(--surface), 0 0 2px var(--surface), 0 0 3px var(--surface), 0 0 3px var(--surface),
-    0 0 4px var(--surface);
   container-type: size;
   isolation: isolate;
   background-color: var(--mapGround);
@@ -113,6 +110,10 @@
 
 .track-line {
   stroke-width: 2.5;
+}
+
+.track-line.is-upcoming {
+  visibility: hidden;
 }
 
 .accuracy-circle {

@@ -3,7 +3,6 @@
   padding: 0 3px;
   overflow: hidden;
   text-overflow: ellipsis;
-  text-shadow: var(--halo);
   white-space: nowrap;
 }
 
@@ -29,6 +28,16 @@
 
 .route-label .map-caption {
   top: -20px;
+  /* A solid halo, which interrupts the route line behind the letters. */
+  text-shadow:
+    2px 0 1px var(--mapGround),
+    -2px 0 1px var(--mapGround),
+    0 2px 1px var(--mapGround),
+    0 -2px 1px var(--mapGround),
+    1.5px 1.5px 1px var(--mapGround),
+    -1.5px 1.5px 1px var(--mapGround),
+    1.5px -1.5px 1px var(--mapGround),
+    -1.5px -1.5px 1px var(--mapGround);
 }
 
 .is-waypoint .route-symbol {
@@ -89,6 +98,7 @@
   flex-direction: column;
   align-items: center;
   width: 48px;
+  min-height: 48px;
 }
 
 .member-disc {
@@ -127,7 +137,6 @@
   max-width: none;
   border-radius: 5px;
   background: rgb(255 255 255 / 90%);
-  text-shadow: none;
 }
 
 .member-name {

@@ -84,16 +84,25 @@ async function readDeclaredMetadata(database) {
   };
 }
 
-async function readTileFormat(database, z) {
+async function readSampleTiles(database, z) {
   const rows = await database.getAllAsync(
-    'SELECT tile_data FROM tiles WHERE zoom_level = ? AND length(tile_data) > 0 LIMIT ?',
+    'SELECT tile_column, tile_row FROM tiles WHERE zoom_level = ? AND length(tile_data) > 0 LIMIT ?',
     [z, SAMPLE_TILE_COUNT],
   );
-  if (rows.length === 0) throw new Error(`Every tile of zoom_level ${z} is empty`);
+  return Promise.all(
+    rows.map((row) =>
+      readTile(database, { z, x: row.tile_column, y: flipTileRow(row.tile_row, z) }),
+    ),
+  );
+}
 
-  const imageFormat = getImageFormat(rows[0].tile_data);
+async function readTileFormat(database, z) {
+  const sampleTiles = await readSampleTiles(database, z);
+  if (sampleTiles.length === 0) throw new Error(`Every tile of zoom_level ${z} is empty`);
+
+  const imageFormat = getImageFormat(sampleTiles[0]);
   if (imageFormat) return { format: imageFormat, layerNames: [] };
-  return { format: 'pbf', layerNames: rows.flatMap((row) => readLayerNames(row.tile_data)) };
+  return { format: 'pbf', layerNames: sampleTiles.flatMap(readLayerNames) };
 }
 
 async function inspectPackage(database) {

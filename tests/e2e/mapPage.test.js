@@ -109,7 +109,7 @@ test('draws a replayed track up to timeMs, without its gap', async () => {
   });
 
   const sumLengthsPx = (paths) => paths.reduce((sum, path) => sum + path.getTotalLength(), 0);
-  const trackPx = await page.locator('.track-line[stroke-opacity="1"]').evaluateAll(sumLengthsPx);
+  const trackPx = await page.locator('.track-line:not(.is-upcoming)').evaluateAll(sumLengthsPx);
   const routePx = await page.locator('.route-corridor').evaluateAll(sumLengthsPx);
   expect(trackPx / routePx).toBeCloseTo((600 + 300) / 3000, 1);
 });
