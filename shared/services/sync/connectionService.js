@@ -13,6 +13,7 @@ export function createConnectionService({ backend, network, settings, clock }) {
   const store = createStore(() => ({ status: 'connecting', uid: null }));
   let failureCount = 0;
   let answerCount = 0;
+  let unansweredCount = 0;
   let lastOutcomeAt = -Infinity;
   let pendingPing = null;
   let isStopped = false;
@@ -44,31 +45,53 @@ export function createConnectionService({ backend, network, settings, clock }) {
     }
   }
 
-  async function request(sendRequest) {
-    const initialAnswerCount = answerCount;
+  async function sendAsUser(sendRequest) {
     try {
       await signIn();
       const result = await sendRequest();
       recordOutcome({ hasAnswered: true });
       return result;
     } catch (error) {
-      const hasAnswered = error instanceof RefusedError;
-      // A request sent during an outage can time out after a later one has succeeded.
-      if (hasAnswered || answerCount === initialAnswerCount) recordOutcome({ hasAnswered });
+      if (error instanceof RefusedError) recordOutcome({ hasAnswered: true });
       throw error;
     }
   }
 
-  /** Resolves to whether the server answers now. */
-  function pingServer() {
-    const ping = request(() => backend.ping()).then(
-      () => true,
-      () => false,
-    );
+  /**
+   * A failure only prompts a ping, which decides the status. Otherwise one kind of request that
+   * keeps failing would flap the status, and each return to 'online' would retry it without delay.
+   */
+  async function request(sendRequest) {
+    try {
+      return await sendAsUser(sendRequest);
+    } catch (error) {
+      if (!(error instanceof RefusedError)) {
+        unansweredCount += 1;
+        if (store.getState().status === 'offline') recordOutcome({ hasAnswered: false });
+        else pingServer();
+      }
+      throw error;
+    }
+  }
+
+  function startPing() {
+    const initialAnswerCount = answerCount;
+    function handleFailure() {
+      // A ping sent during an outage can time out after a later request has succeeded.
+      if (answerCount === initialAnswerCount) recordOutcome({ hasAnswered: false });
+    }
+    const ping = sendAsUser(() => backend.ping())
+      .catch(handleFailure)
+      .then(isOnline);
     pendingPing = ping;
     return ping.finally(() => {
       if (pendingPing === ping) pendingPing = null;
     });
+  }
+
+  /** Resolves to whether the server answers now. */
+  function pingServer() {
+    return pendingPing ?? startPing();
   }
 
   /** Resolves to whether the server is reachable. While it is not, this pings with backoff. */
@@ -82,7 +105,7 @@ export function createConnectionService({ backend, network, settings, clock }) {
   function retryNow() {
     failureCount = 0;
     setIfChanged({ status: 'connecting' });
-    return pingServer();
+    return startPing();
   }
 
   function handleNetworkChange(isConnected) {
@@ -109,6 +132,7 @@ export function createConnectionService({ backend, network, settings, clock }) {
     isOnline,
     request,
     callFunction: (name, data) => request(() => backend.callFunction(name, data)),
+    getUnansweredCount: () => unansweredCount,
     pingServer,
     checkOnline,
     retryNow,

@@ -43,9 +43,9 @@ export function createOutboxService({ storage, clock }) {
     return refreshPendingCount();
   }
 
-  function enqueueInMemory(rows) {
+  async function enqueueInMemory(rows) {
     for (const row of rows) memoryRowsByKey.set(getRowKey(row), row);
-    return announceRows();
+    if (rows.length > 0) await announceRows();
   }
 
   /**

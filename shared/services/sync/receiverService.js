@@ -6,6 +6,7 @@ import { createTripSubscription } from './tripSubscription.js';
 export function createReceiverService({ trips, device, ...subscriptionDependencies }) {
   const { backend, connection, clock } = subscriptionDependencies;
   const subscriptionsByTripId = new Map();
+  let unansweredCountAtReconnect = 0;
 
   function closeSubscriptions({ exceptTripIds = [] } = {}) {
     for (const [tripId, subscription] of subscriptionsByTripId) {
@@ -32,6 +33,7 @@ export function createReceiverService({ trips, device, ...subscriptionDependenci
 
   /** Skips the SDK's backoff, and fetches the newest positions before the missed ones. */
   function reconnectListeners() {
+    unansweredCountAtReconnect = connection.getUnansweredCount();
     if (connection.isOnline() && subscriptionsByTripId.size > 0) {
       for (const subscription of subscriptionsByTripId.values()) subscription.closePositionFeed();
       backend.reconnect().catch(logError);
@@ -43,7 +45,9 @@ export function createReceiverService({ trips, device, ...subscriptionDependenci
     const hasUnresponsiveListener = [...subscriptionsByTripId].some(([tripId, subscription]) =>
       subscription.isUnresponsive(trips.getTrip(tripId)),
     );
-    return hasUnresponsiveListener ? reconnectListeners() : updateSubscriptions();
+    // An outage that was too short to change the status can still have broken the stream.
+    const hasLostRequest = connection.getUnansweredCount() > unansweredCountAtReconnect;
+    return hasUnresponsiveListener || hasLostRequest ? reconnectListeners() : updateSubscriptions();
   }
 
   /** Whether the server may hold positions that this phone is about to fetch. */

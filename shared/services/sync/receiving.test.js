@@ -1,0 +1,76 @@
+import { createFakeNetwork } from '../../../dev/standIns/network.js';
+import { MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
+import { createGroup } from '../../../tests/support/createGroup.js';
+import { flushPromises } from '../../../tests/support/flushPromises.js';
+import { UnavailableError } from '../../domain/errors.js';
+
+let ana, ben, clock, tripId, simulate;
+
+beforeEach(async () => {
+  ({
+    phones: [ana, ben],
+    clock,
+    tripId,
+    simulate,
+  } = await createGroup({ getPhoneOptions: () => ({ network: createFakeNetwork() }) }));
+});
+
+test('a restart fetches a backlog that is older than the positions already received', async () => {
+  await ben.setIsOnline(false);
+  await simulate(5 * MINUTE_MS, { walking: [ana, ben] });
+  ana.services.stop();
+  await ben.setIsOnline(true);
+
+  await ana.restart();
+
+  expect(await ana.services.positions.listPositions(tripId)).toHaveLength(20);
+});
+
+test('a restart fetches only the last minute of positions again', async () => {
+  await simulate(10 * MINUTE_MS, { walking: [ben] });
+  const fetchPositionPage = jest.spyOn(ana.backend, 'fetchPositionPage');
+
+  await ana.restart();
+
+  const { positions } = await fetchPositionPage.mock.results[0].value;
+  expect(positions.map(({ recordedAt }) => clock.now() - recordedAt)).toEqual([60_000, 30_000, 0]);
+});
+
+describe('an SOS that a dead listener stream has missed', () => {
+  beforeEach(async () => {
+    ana.backend.killStream();
+    await ben.services.alertActions.raiseSos();
+    await flushPromises();
+  });
+
+  test.each([
+    [
+      'an own position does not appear in a snapshot',
+      () => simulate(MINUTE_MS, { walking: [ana] }),
+    ],
+    ['no snapshot has arrived for over 5 minutes', () => simulate(6 * MINUTE_MS)],
+    [
+      'the app returns to the foreground',
+      async () => {
+        ana.appState.setIsForeground(false);
+        await flushPromises();
+        ana.appState.setIsForeground(true);
+      },
+    ],
+    [
+      'a request has gone unanswered',
+      async () => {
+        jest.spyOn(ana.backend, 'commitWrites').mockRejectedValueOnce(new UnavailableError());
+        await ana.reportFix();
+        await clock.advance(10 * SECOND_MS);
+      },
+    ],
+  ])('arrives once %s', async (_, triggerReconnect) => {
+    expect(ana.getOpenAlerts({ type: 'sos' })).toEqual([]);
+
+    await triggerReconnect();
+    await flushPromises();
+
+    expect(ana.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
+  });
+});
