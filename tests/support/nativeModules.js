@@ -1,5 +1,7 @@
 // Replaces the native half of the Expo modules that the device tests drive, so that each library's
 // own JavaScript still runs. Import this file before any module that uses one of them.
+import { randomFillSync, randomUUID } from 'node:crypto';
+
 import mapValues from 'lodash/mapValues.js';
 import { AppState, Platform } from 'react-native';
 
@@ -66,6 +68,7 @@ export const nativeModules = mapValues(DEFAULT_RESULTS, (results, moduleName) =>
   ),
 );
 nativeModules.ExpoTaskManager.EVENT_NAME = TASK_EVENT_NAME;
+nativeModules.ExpoCrypto = { getRandomValues: randomFillSync, randomUUID };
 
 const requirePresetMock = expoModulesCore.requireNativeModule;
 expoModulesCore.requireNativeModule = (moduleName) => {

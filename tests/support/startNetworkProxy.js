@@ -1,50 +1,64 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import pLimit from 'p-limit';
+
+import { SECOND_MS } from '../../functions/contract/time.js';
+
+/** The waits before each retransmission on Linux, which gives up connecting after the last. */
+const RETRANSMISSION_DELAYS_S = [1, 2, 4, 8, 16, 32, 64];
 
 /**
  * Puts a loopback TCP proxy in front of each of `emulators.ports`, as one phone's network link.
  *
- * In the state 'dropping' the link discards all traffic, as with no signal. A connection that was
- * open then stays silent afterwards, as after a carrier has forgotten it. In the state 'resetting'
- * every connection fails at once, as in airplane mode.
+ * In the state 'dropping' no data passes, as with no signal. A connection with unsent data stays
+ * stalled until a retransmission finds the link 'forwarding' again. In the state 'resetting' every
+ * connection fails at once, as in airplane mode.
  */
 export async function startNetworkProxy(emulators, { roundTripMs = 0 } = {}) {
-  const connections = new Set();
+  const sockets = new Set();
   const servers = [];
   const ports = {};
   const requestLines = [];
   let linkState = 'forwarding';
 
-  function forwardData(connection, source, target) {
-    function sendAfterDelay(send) {
-      setTimeout(() => connection.isSilent || send(), roundTripMs / 2);
+  /** Resolves to whether a retransmission got through. */
+  async function waitForLink() {
+    for (const delayS of RETRANSMISSION_DELAYS_S) {
+      if (linkState !== 'dropping') return true;
+      await delay(delayS * SECOND_MS, null, { ref: false });
     }
-    source.on('data', (chunk) => sendAfterDelay(() => target.write(chunk)));
-    source.on('close', () => sendAfterDelay(() => target.end()));
-    source.on('error', () => source.destroy());
+    return false;
   }
 
-  function applyLinkState(connection) {
-    if (linkState === 'dropping') connection.isSilent = true;
-    if (linkState === 'resetting') {
-      connection.sockets.forEach((socket) => socket.destroy());
-      connections.delete(connection);
+  function forwardData(source, target) {
+    const runInOrder = pLimit(1);
+    async function transmit(deliver) {
+      await delay(roundTripMs / 2);
+      await runInOrder(async () =>
+        (await waitForLink()) ? deliver() : closeSockets([source, target]),
+      );
     }
+    sockets.add(source);
+    source.on('data', (chunk) => transmit(() => target.write(chunk)));
+    source.on('close', () => transmit(() => target.end()));
+    source.on('error', () => source.destroy());
   }
 
   function acceptConnection(client, port) {
     const upstream = connect({ host: emulators.host, port, noDelay: true });
-    const connection = { sockets: [client, upstream], isSilent: false };
-    connections.add(connection);
-    forwardData(connection, client, upstream);
-    forwardData(connection, upstream, client);
+    forwardData(client, upstream);
+    forwardData(upstream, client);
     client.on('data', (chunk) => requestLines.push(...(/^POST \S+/.exec(chunk) ?? [])));
-    applyLinkState(connection);
+    // A request that the client abandons during an outage never reaches the server.
+    client.on('close', () => linkState === 'dropping' && upstream.destroy());
+    if (linkState === 'resetting') closeSockets([client, upstream]);
   }
 
   function setLinkState(newLinkState) {
     linkState = newLinkState;
-    connections.forEach(applyLinkState);
+    if (linkState === 'resetting') closeSockets(sockets);
   }
 
   for (const [name, port] of Object.entries(emulators.ports)) {
@@ -64,4 +78,8 @@ export async function startNetworkProxy(emulators, { roundTripMs = 0 } = {}) {
       servers.forEach((server) => server.close());
     },
   };
+}
+
+function closeSockets(sockets) {
+  sockets.forEach((socket) => socket.destroy());
 }

@@ -1,4 +1,5 @@
 import orderBy from 'lodash/orderBy.js';
+import unionBy from 'lodash/unionBy.js';
 import * as v from 'valibot';
 import { createStore } from 'zustand/vanilla';
 
@@ -32,18 +33,16 @@ export function createShareLinkService({ backend, connection, random }) {
     return { ...link, url: backend.getShareUrl(link.token) };
   }
 
-  function setLinks(tripId, links) {
-    store.setState(({ linksByTripId }) => ({
-      linksByTripId: { ...linksByTripId, [tripId]: orderBy(links, 'createdAt', 'desc') },
-    }));
-  }
-
   function getLinks(tripId) {
     return store.getState().linksByTripId[tripId] ?? [];
   }
 
-  function saveLink(link) {
-    setLinks(link.tripId, [link, ...getLinks(link.tripId).filter(({ id }) => id !== link.id)]);
+  /** Merges, so that a slow `loadLinks` cannot drop a link that was created meanwhile. */
+  function saveLinks(tripId, changedLinks) {
+    const links = orderBy(unionBy(changedLinks, getLinks(tripId), 'id'), 'createdAt', 'desc');
+    store.setState(({ linksByTripId }) => ({
+      linksByTripId: { ...linksByTripId, [tripId]: links },
+    }));
   }
 
   /** A request that timed out may have committed, so its id is reused until its link is known. */
@@ -62,7 +61,7 @@ export function createShareLinkService({ backend, connection, random }) {
     async loadLinks(tripId) {
       try {
         const documents = await connection.request(() => backend.fetchShareLinks(tripId));
-        setLinks(tripId, documents.map(parseLink));
+        saveLinks(tripId, documents.map(parseLink));
       } catch (error) {
         throw toUserError(error, 'Showing your links needs a connection.');
       }
@@ -77,7 +76,7 @@ export function createShareLinkService({ backend, connection, random }) {
           tripId,
           durationMs,
         });
-        saveLink(parseLink(result.link));
+        saveLinks(tripId, [parseLink(result.link)]);
       } catch (error) {
         throw toUserError(error, 'Creating a link needs a connection.');
       }
@@ -88,7 +87,7 @@ export function createShareLinkService({ backend, connection, random }) {
         const { serverTime } = await connection.callFunction('revokeShareLink', {
           linkId: link.id,
         });
-        saveLink({ ...link, revokedAt: serverTime });
+        saveLinks(link.tripId, [{ ...link, revokedAt: serverTime }]);
       } catch (error) {
         throw toUserError(error, 'Revoking needs a connection. The link may still be active.');
       }

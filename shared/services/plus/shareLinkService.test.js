@@ -33,6 +33,17 @@ test('each confirmed request creates its own link', async () => {
   expect(linksById.size).toBe(2);
 });
 
+test('an outdated list does not drop a new link', async () => {
+  const { organizer, tripId } = await createSharingGroup();
+  const { shareLinks } = organizer.services;
+  await shareLinks.createLink(tripId, null);
+  organizer.backend.fetchShareLinks = async () => [];
+
+  await shareLinks.loadLinks(tripId);
+
+  expect(shareLinks.store.getState().linksByTripId[tripId]).toHaveLength(1);
+});
+
 test.each([
   ['too_many_share_links', 'A trip can have 20 active links'],
   ['not_paid', 'needs Trailkin Plus'],

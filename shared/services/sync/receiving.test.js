@@ -20,6 +20,7 @@ test('a restart fetches a backlog that is older than the positions already recei
   await simulate(5 * MINUTE_MS, { walking: [ana, ben] });
   ana.services.stop();
   await ben.setIsOnline(true);
+  await ben.services.retryNow();
 
   await ana.restart();
 
