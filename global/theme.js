@@ -10,6 +10,7 @@ export const colors = {
   outline: '#CDD1DC',
   controlBorder: '#8A8FA3',
   surface: '#FFFFFF',
+  transparentSurface: 'rgba(255, 255, 255, 0)',
   mutedSurface: '#F2F3F6',
   success: '#0B6B43',
   successSoft: '#E1F6EA',

@@ -2,6 +2,7 @@ import { METERS_PER_FOOT, METERS_PER_MILE } from '../shared/domain/format.js';
 import { RADIANS_PER_DEGREE } from '../shared/domain/geo.js';
 
 const EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 = 156_543.034;
+const MAX_MERCATOR_LAT = 85.05;
 const MIN_GRID_STEP_PX = 56;
 const ROUND_VALUES = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000];
 
@@ -23,7 +24,8 @@ function findStep(steps, minDistanceM) {
 }
 
 export function getMetersPerPixel(lat, zoom) {
-  return (EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 * Math.cos(lat * RADIANS_PER_DEGREE)) / 2 ** zoom;
+  const latRad = Math.min(Math.abs(lat), MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
+  return (EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 * Math.cos(latRad)) / 2 ** zoom;
 }
 
 /** Returns the smallest round number of kilometers or miles that is at least `minDistanceM`. */

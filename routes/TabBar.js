@@ -1,4 +1,5 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -39,6 +40,11 @@ export function TabBar({ state, navigation, insets }) {
         },
       ]}
     >
+      <LinearGradient
+        colors={[colors.transparentSurface, colors.surface]}
+        locations={[0, 0.45]}
+        style={styles.scrim}
+      />
       <ConnectionPill />
       <View style={styles.row}>
         <View role="tablist" style={styles.pill}>
@@ -70,6 +76,14 @@ const styles = StyleSheet.create({
   },
   // The right half is clear of a hinge.
   wideBar: { width: '50%', minWidth: 320 },
+  scrim: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

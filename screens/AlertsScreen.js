@@ -21,7 +21,7 @@ export function AlertsScreen() {
       <AlertList
         alerts={alerts}
         currentTripId={trip?.id}
-        ListHeaderComponent={
+        header={
           trip && (
             <View style={styles.notices}>
               <StorageNotice />
@@ -37,7 +37,7 @@ export function AlertsScreen() {
             </View>
           )
         }
-        ListEmptyComponent={
+        emptyState={
           <EmptyState
             icon="bell-outline"
             title="No alerts"

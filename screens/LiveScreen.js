@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { LiveTrip } from '../components/live/LiveTrip.js';
 import { useCurrentTrip } from '../components/live/useCurrentTrip.js';
+import { useLiveSelection } from '../components/live/useLiveSelection.js';
 import { SosBanner } from '../components/sos/SosBanner.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
@@ -10,8 +11,9 @@ import { radii } from '../global/theme.js';
 
 export function LiveScreen({ navigation }) {
   const trip = useCurrentTrip();
+  const selection = useLiveSelection();
 
-  if (trip) return <LiveTrip key={trip.id} trip={trip} />;
+  if (trip) return <LiveTrip key={trip.id} trip={trip} selection={selection} />;
 
   return (
     <Screen title="Live" subtitle="Your position is not being shared">

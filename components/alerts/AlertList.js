@@ -7,20 +7,26 @@ import { ALERT_TYPES } from '../../functions/contract/schemas.js';
 import { layouts, spacing } from '../../global/theme.js';
 import { isOpenAlert } from '../../shared/domain/alerts/alertRecord.js';
 import { Section } from '../ui/Section.js';
+import { Text } from '../ui/Text.js';
+import { useIsWide } from '../ui/useIsWide.js';
 import { useTabBarInset } from '../ui/useTabBarInset.js';
 import { AlertCard } from './AlertCard.js';
 
-function getSections(alerts) {
+/** Returns the sections of each column. A wide window gives each section a column of its own. */
+function getColumns(alerts, isWide) {
   const [openAlerts, resolvedAlerts] = partition(alerts, isOpenAlert);
-  return [
+  const sections = [
     { key: 'Active', data: sortBy(openAlerts, ({ type }) => ALERT_TYPES.indexOf(type)) },
     { key: 'Resolved', data: resolvedAlerts },
-  ].filter((section) => section.data.length > 0);
+  ];
+  if (isWide && alerts.length > 0) return sections.map((section) => [section]);
+  return [sections.filter((section) => section.data.length > 0)];
 }
 
-/** Only an alert of `currentTripId` can be shown on the map. `listProps` go to the SectionList. */
-export function AlertList({ alerts, currentTripId, ...listProps }) {
+/** Only an alert of `currentTripId` can be shown on the map. */
+export function AlertList({ alerts, currentTripId, header, emptyState }) {
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const paddingBottom = useTabBarInset() + spacing.lg;
 
   function renderAlert({ item: alert }) {
@@ -33,18 +39,32 @@ export function AlertList({ alerts, currentTripId, ...listProps }) {
   }
 
   return (
-    <SectionList
-      sections={getSections(alerts)}
-      renderItem={renderAlert}
-      renderSectionHeader={({ section }) => <Section title={section.key} style={styles.title} />}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={[styles.content, layouts.readableColumn, { paddingBottom }]}
-      {...listProps}
-    />
+    <View style={styles.columns}>
+      {getColumns(alerts, isWide).map((sections, columnIndex) => (
+        <SectionList
+          key={columnIndex}
+          sections={sections}
+          renderItem={renderAlert}
+          renderSectionHeader={({ section }) => (
+            <Section title={section.key} style={styles.title} />
+          )}
+          renderSectionFooter={({ section }) =>
+            section.data.length === 0 ? <Text color="secondaryText">None</Text> : null
+          }
+          stickySectionHeadersEnabled={false}
+          ListHeaderComponent={columnIndex === 0 ? header : null}
+          ListEmptyComponent={emptyState}
+          style={styles.column}
+          contentContainerStyle={[styles.content, layouts.readableColumn, { paddingBottom }]}
+        />
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   title: { marginVertical: spacing.sm },
   item: { marginBottom: spacing.sm },

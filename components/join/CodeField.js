@@ -9,7 +9,7 @@ import { Text } from '../ui/Text.js';
 // Both keyboards are Latin whatever the phone's language, and neither composes words.
 const KEYBOARD_TYPE = Platform.select({ android: 'visible-password', ios: 'ascii-capable' });
 
-export function CodeField({ code, error, onChangeText, onSubmit }) {
+export function CodeField({ code, error, isInvalid, onChangeText, onSubmit }) {
   const [isFocused, setIsFocused] = useState(false);
 
   return (
@@ -20,7 +20,7 @@ export function CodeField({ code, error, onChangeText, onSubmit }) {
           aria-hidden
           code={code}
           activeIndex={isFocused ? code.length : null}
-          isInvalid={Boolean(error)}
+          isInvalid={isInvalid}
         />
         <TextInput
           aria-label="Join code"

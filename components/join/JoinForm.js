@@ -53,6 +53,7 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
             <CodeField
               code={form.code}
               error={form.error}
+              isInvalid={Boolean(form.error) && !form.isSavedForRetry}
               onChangeText={form.changeText}
               onSubmit={form.submitCode}
             />

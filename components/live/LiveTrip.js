@@ -13,7 +13,6 @@ import { useIsWide } from '../ui/useIsWide.js';
 import { LiveMap } from './LiveMap.js';
 import { MapErrorFallback } from './MapErrorFallback.js';
 import { TeamPane } from './TeamPane.js';
-import { useLiveSelection } from './useLiveSelection.js';
 
 const VIEW_OPTIONS = [
   { value: 'map', label: 'Map' },
@@ -33,8 +32,7 @@ function getSummary(team, { isOffline, canShare }) {
 }
 
 /** Both layouts use one element tree, so a rotation remounts nothing. */
-export function LiveTrip({ trip }) {
-  const selection = useLiveSelection();
+export function LiveTrip({ trip, selection }) {
   const team = useTeam(trip);
   const isWide = useIsWide();
   const isOffline = useIsOffline();

@@ -80,6 +80,8 @@ export function MapPage({ mapState, onEvent, onFailure }) {
         nestedScrollEnabled
         overScrollMode="never"
         setBuiltInZoomControls={false}
+        // Markers are laid out for a fixed text size. The team list follows the system's size.
+        textZoom={100}
         dataDetectorTypes={['none']}
         style={styles.webView}
       />

@@ -44,7 +44,7 @@ export function RadarMarker({ marker, labelBox, center, isSelected, onPress }) {
       <Touchable
         aria-label={`Radar marker: ${label}`}
         onPress={onPress}
-        style={[styles.box, getFrame(touchBox, center)]}
+        style={[styles.box, hasAlert && styles.onTop, getFrame(touchBox, center)]}
       >
         <View style={[styles.ring, (hasAlert || isSelected) && { borderColor: accentColor }]}>
           <View style={styles.outline}>
@@ -70,6 +70,7 @@ export function RadarMarker({ marker, labelBox, center, isSelected, onPress }) {
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  onTop: { zIndex: 1 },
   ring: { borderWidth: 2, borderColor: 'transparent', borderRadius: radii.pill },
   outline: { padding: 1.5, borderRadius: radii.pill, backgroundColor: colors.surface },
   alertIcon: {

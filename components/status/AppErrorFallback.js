@@ -20,6 +20,7 @@ export function AppErrorFallback({ onRetry }) {
 
   return (
     <Screen
+      isFullWidth
       title={ownSos ? 'Your SOS is on' : 'Trailkin'}
       tone={ownSos ? 'danger' : 'brand'}
       footer={ownSos ? <CancelSosButton sosId={ownSos.id} /> : trip && <SosHoldBar />}

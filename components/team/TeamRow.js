@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexShrink: 1 },
+  name: { maxWidth: '100%' },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

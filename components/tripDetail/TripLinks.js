@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { isTripShared } from '../../functions/contract/expiry.js';
+import { useServices } from '../../global/servicesContext.js';
 import { isPastTrip } from '../../shared/domain/trip.js';
 import { PlusFeatureRow } from '../settings/PlusFeatureRow.js';
 import { Card } from '../ui/Card.js';
@@ -9,10 +11,12 @@ import { ExitTripRow } from './ExitTripRow.js';
 
 export function TripLinks({ trip, onEdit }) {
   const navigation = useNavigation();
+  const { clock } = useServices();
   const isOpen = !isPastTrip(trip);
   const canExit = isOpen && (!trip.isOrganizer || trip.state === 'draft');
+  const canManageLinks = trip.isOrganizer && (isOpen || isTripShared(trip, clock.now()));
 
-  if (!isOpen && !trip.isOrganizer) return null;
+  if (!isOpen && !canManageLinks) return null;
 
   return (
     <Section title="Manage">
@@ -20,7 +24,7 @@ export function TripLinks({ trip, onEdit }) {
         {isOpen && trip.isOrganizer && (
           <ListRow icon="pencil-outline" title="Edit trip" onPress={onEdit} />
         )}
-        {trip.isOrganizer && (
+        {canManageLinks && (
           <PlusFeatureRow
             icon="account-heart-outline"
             title="Family Share"

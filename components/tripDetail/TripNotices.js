@@ -69,7 +69,7 @@ export function TripNotices({ trip }) {
         <Notice
           tone="warning"
           title="This team cannot see you"
-          message="Your phone is sharing with another trip."
+          message="This phone is on another trip."
         />
       )}
       {isTrackable(trip) && trip.state === 'draft' && (

@@ -8,25 +8,20 @@ export function ThresholdFields({ form }) {
   const units = useServiceState('settings', (state) => state.units);
   const ranges = getThresholdRanges(units);
   const fields = [
-    { name: 'noMovementMin', label: 'No movement', suffix: 'min', cause: 'Someone stays put' },
-    {
-      name: 'deviationM',
-      label: 'Off route',
-      suffix: DEVIATION_UNITS[units].symbol,
-      cause: 'Someone strays',
-    },
-    { name: 'lostContactMin', label: 'Lost contact', suffix: 'min', cause: 'A phone goes quiet' },
+    { name: 'noMovementMin', label: 'No movement', suffix: 'min' },
+    { name: 'deviationM', label: 'Off route', suffix: DEVIATION_UNITS[units].symbol },
+    { name: 'lostContactMin', label: 'Lost contact', suffix: 'min' },
   ];
 
   return (
     <Section title="Alert the team after">
-      {fields.map(({ name, label, suffix, cause }) => (
+      {fields.map(({ name, label, suffix }) => (
         <TextField
           key={name}
           {...form.getFieldProps(name)}
           isInline
           label={label}
-          hint={`${cause} (${ranges[name].min}–${ranges[name].max}\u00a0${suffix})`}
+          hint={`${ranges[name].min} to ${ranges[name].max} ${suffix}`}
           suffix={suffix}
           inputMode="numeric"
           returnKeyType="done"

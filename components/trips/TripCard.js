@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices, useServiceState } from '../../global/servicesContext.js';
 import { colors, radii, spacing } from '../../global/theme.js';
@@ -16,6 +16,9 @@ import { Touchable } from '../ui/Touchable.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 import { formatTripTime, getTripBadge, joinDetails } from './tripText.js';
 import { useOpenAlerts } from './useOpenAlerts.js';
+
+/** A badge wraps below the texts when it would leave them less than this width. */
+const MIN_TEXT_WIDTH = 130;
 
 const PENDING_LABELS = {
   create: 'Not online yet',
@@ -35,6 +38,7 @@ function getMostUrgentBadge({ trip, openAlerts, isSharing }) {
 
 export function TripCard({ trip, onPress, style }) {
   const { clock } = useServices();
+  const { fontScale } = useWindowDimensions();
   const units = useServiceState('settings', (state) => state.units);
   const isCurrent = useServiceState('trips', (state) => state.currentTripId === trip.id);
   const isBlocked = useServiceState('tracking', (state) => state.mode === 'blocked');
@@ -59,8 +63,13 @@ export function TripCard({ trip, onPress, style }) {
         variant={isCurrent ? 'active' : inactiveVariant}
       />
       <View style={styles.body}>
-        <View style={styles.texts}>
-          <Text variant="label" color={isCurrent ? 'onBrand' : 'text'} numberOfLines={2}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text
+            variant="label"
+            color={isCurrent ? 'onBrand' : 'text'}
+            numberOfLines={2}
+            style={styles.name}
+          >
             {trip.name}
           </Text>
           <Text variant="metadata" color={detailColor}>
@@ -72,11 +81,16 @@ export function TripCard({ trip, onPress, style }) {
               formatCount(getCurrentMembers(trip).length, 'hiker'),
             )}
           </Text>
+          {pendingAction && (
+            <Badge
+              tone="warning"
+              icon="cloud-off-outline"
+              label={PENDING_LABELS[pendingAction]}
+              style={styles.pendingBadge}
+            />
+          )}
         </View>
         <Badge {...getMostUrgentBadge({ trip, openAlerts, isSharing: isCurrent && !isBlocked })} />
-        {pendingAction && (
-          <Badge tone="warning" icon="cloud-off-outline" label={PENDING_LABELS[pendingAction]} />
-        )}
       </View>
     </Touchable>
   );
@@ -92,7 +106,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   outlined: { padding: spacing.md - 1, borderWidth: 1, borderColor: colors.border },
-  // A badge wraps below the texts when the two do not fit on one line.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  texts: { flexGrow: 1, flexBasis: 130 },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  pendingBadge: { maxWidth: '100%', alignSelf: 'flex-start', marginTop: spacing.xs },
+  name: { textAlign: 'left' },
 });

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingLeft: spacing.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

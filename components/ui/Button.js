@@ -14,7 +14,7 @@ const VARIANTS = {
     backgroundColor: colors.surface,
     borderColor: colors.outline,
   },
-  text: { color: colors.action, paddingHorizontal: spacing.xs },
+  text: { color: colors.action, paddingHorizontal: 0, borderWidth: 0 },
   onBrand: { color: colors.action, backgroundColor: colors.surface, borderRadius: radii.pill },
   onBrandOutline: {
     color: colors.onBrand,

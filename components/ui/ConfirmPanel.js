@@ -1,7 +1,11 @@
+import { Fragment } from 'react';
+
 import { BottomPanel } from './BottomPanel.js';
 import { Button } from './Button.js';
+import { ButtonRow } from './ButtonRow.js';
 import { FieldError } from './FieldError.js';
 import { Text } from './Text.js';
+import { useIsWide } from './useIsWide.js';
 
 /**
  * Asks before an action that cannot be undone. `error` is the message of a failed attempt.
@@ -20,6 +24,8 @@ export function ConfirmPanel({
   onCancel,
   children,
 }) {
+  const Actions = useIsWide() ? ButtonRow : Fragment;
+
   return (
     <BottomPanel
       isVisible={isVisible}
@@ -28,13 +34,20 @@ export function ConfirmPanel({
       footer={
         <>
           <FieldError message={error} />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            isLoading={isPending}
-            onPress={onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          <Actions>
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={isPending}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              isDisabled={isPending}
+              onPress={onCancel}
+            />
+          </Actions>
         </>
       }
     >

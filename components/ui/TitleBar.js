@@ -22,6 +22,7 @@ export function TitleBar({ title, subtitle, subtitleColor, onBack, trailing }) {
           variant="title"
           color="onBrand"
           numberOfLines={2}
+          style={styles.title}
           maxFontSizeMultiplier={sizes.maxChromeFontScale}
         >
           {title}
@@ -52,4 +53,5 @@ const styles = StyleSheet.create({
   },
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1 },
+  title: { textAlign: 'left' },
 });

@@ -1,12 +1,17 @@
 // Screen-space layout. A point is { x, y } and a box is { left, top, right, bottom }, in pixels.
+import range from 'lodash/range.js';
 
 const CHARACTER_WIDTH_PX = 6.6;
 /** Matches the max-width of `.map-caption`. */
 const MAX_TEXT_WIDTH_PX = 150;
 const ANCHOR_BOX = { left: -4, top: -4, right: 4, bottom: 4 };
+/** An anchor this close to the view box, such as one under a button, still gets its badge. */
+const NEAR_VIEW_BOX = { left: -48, top: -48, right: 48, bottom: 48 };
 const NO_OFFSET = { x: 0, y: 0 };
-const RING_RADII_PX = [36, 48, 60, 72, 84, 96, 108, 120];
-const DIRECTION_COUNT = 24;
+const RING_RADII_PX = range(36, 240, 12);
+const DIRECTION_COUNT = 36;
+/** More displaced badges than this would hide the map. */
+const MAX_DISPLACED_COUNT = 18;
 
 /** Offsets in order of preference: the nearest ring first, and in each ring from the top down. */
 const DISPLACED_OFFSETS = RING_RADII_PX.flatMap((radiusPx) =>
@@ -46,14 +51,16 @@ function isBoxInside(inner, outer) {
  * Places badges so that none covers another badge or a member's position. `badges` is in descending
  * priority. Each has an `anchor` point, the `centeredBoxes` it may take on that anchor (largest
  * first, none for a pin), a `displacedBox`, and optionally a `previousOffset` to keep while it is free.
+ * A displaced badge stays inside `viewBox`.
  *
  * Returns `{ offset, box }` for each badge, both relative, or null where there is no room.
  */
-export function layOutBadges(badges, { viewBox, reservedBoxes }) {
+export function layOutBadges(badges, viewBox) {
   const anchorBoxes = badges
     .filter((badge) => badge.centeredBoxes.length > 0)
     .map((badge) => ({ ...translateBox(ANCHOR_BOX, badge.anchor), badge }));
   const occupiedBoxes = [];
+  let displacedCount = 0;
 
   function tryCentering(badge) {
     const otherAnchorBoxes = anchorBoxes.filter((anchorBox) => anchorBox.badge !== badge);
@@ -67,12 +74,15 @@ export function layOutBadges(badges, { viewBox, reservedBoxes }) {
   }
 
   function tryDisplacing({ anchor, displacedBox, previousOffset }) {
+    if (!overlapsAnyBox(translateBox(NEAR_VIEW_BOX, anchor), [viewBox])) return null;
+    displacedCount += 1;
+    if (displacedCount > MAX_DISPLACED_COUNT) return null;
+
     const anchoredBox = translateBox(displacedBox, anchor);
-    const isAnchorInView = overlapsAnyBox(translateBox(ANCHOR_BOX, anchor), [viewBox]);
-    const obstacles = [...occupiedBoxes, ...anchorBoxes, ...reservedBoxes];
+    const obstacles = [...occupiedBoxes, ...anchorBoxes];
     const isFree = (offset) => {
       const box = translateBox(anchoredBox, offset);
-      return (!isAnchorInView || isBoxInside(box, viewBox)) && !overlapsAnyBox(box, obstacles);
+      return isBoxInside(box, viewBox) && !overlapsAnyBox(box, obstacles);
     };
 
     const offset =

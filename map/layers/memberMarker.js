@@ -1,25 +1,27 @@
 import * as L from 'leaflet';
 
 import { MINUTE_MS } from '../../functions/contract/time.js';
+import { sizes } from '../../global/theme.js';
 import { formatAge, getInitials } from '../../shared/domain/format.js';
 import { isStale } from '../../shared/domain/trip.js';
 import { createElement, setText } from '../elements.js';
 import { createCallout } from './callout.js';
 import { estimateTextWidthPx } from './labelLayout.js';
 
-const TOUCH_TARGET_PX = 48;
+/** In a larger team, a caption without room for the name shows only the age. */
+const MAX_ALWAYS_NAMED_COUNT = 3;
 /** Matches the max-width of `.member-name`. */
 const MAX_NAME_WIDTH_PX = 76;
 /** A replay shows only ages beyond the reporting interval, because the others would flicker. */
 const MIN_REPLAY_AGE_MS = 3 * MINUTE_MS;
 
 function getBox(captionWidthPx) {
-  const halfWidthPx = Math.max(TOUCH_TARGET_PX, captionWidthPx) / 2;
+  const halfWidthPx = Math.max(sizes.touchTarget, captionWidthPx) / 2;
   return { left: -halfWidthPx, top: -17, right: halfWidthPx, bottom: 35 };
 }
 
 /** Returns what the team layer needs to lay out and draw a member. */
-export function describeMember(member, { timeMs, tracks, selectedMemberId }) {
+export function describeMember(member, { timeMs, tracks, selectedMemberId, locatedMembers }) {
   const name = member.isSelf ? 'You' : member.label;
   const ageMs = timeMs - member.position.recordedAt;
   const age = tracks && ageMs < MIN_REPLAY_AGE_MS ? '' : formatAge(ageMs);
@@ -27,7 +29,8 @@ export function describeMember(member, { timeMs, tracks, selectedMemberId }) {
   const isSelected = member.memberId === selectedMemberId;
   const nameWidthPx = Math.min(estimateTextWidthPx(name), MAX_NAME_WIDTH_PX);
   const namedBox = getBox(nameWidthPx + estimateTextWidthPx(ageSuffix));
-  const smallestBox = isSelected ? namedBox : getBox(estimateTextWidthPx(age));
+  const isAlwaysNamed = isSelected || locatedMembers.length <= MAX_ALWAYS_NAMED_COUNT;
+  const smallestBox = isAlwaysNamed ? namedBox : getBox(estimateTextWidthPx(age));
   return {
     ...member,
     key: `member:${member.memberId}`,
@@ -45,7 +48,6 @@ export function describeMember(member, { timeMs, tracks, selectedMemberId }) {
   };
 }
 
-/** In a crowd, only the selected member's caption includes the name. */
 function createMemberMarker(leafletMap, { onClick }) {
   const disc = createElement('span', 'member-disc');
   const nameText = createElement('bdi', 'member-name');

@@ -1,7 +1,10 @@
+import { sizes } from '../../global/theme.js';
 import { toLatLng } from '../latLng.js';
 import { describeAlert } from './alertPin.js';
 import { layOutBadges, translateBox } from './labelLayout.js';
 import { describeMember } from './memberMarker.js';
+
+const NOTE_HEIGHT_PX = 23;
 
 /** Returns the members and the alert pins, those that must not be crowded out first. */
 function getBadges(state) {
@@ -25,38 +28,26 @@ function getBadges(state) {
   return [...new Set(groups.flat())];
 }
 
-function getButtonBox(container) {
-  const { offsetLeft, offsetTop, offsetWidth, offsetHeight } =
-    container.querySelector('.map-buttons');
-  return {
-    left: offsetLeft,
-    top: offsetTop,
-    right: offsetLeft + offsetWidth,
-    bottom: offsetTop + offsetHeight,
-  };
-}
-
 /**
  * Member markers and alert pins, laid out together so that none hides another. `onLayout` receives
  * the boxes that they cover.
  */
 export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
   let entriesByKey = new Map();
-  let buttonBox = null;
 
-  function render(state, changedKeys) {
-    // Measuring forces a layout, which a replay cannot afford on every frame.
-    if (changedKeys.includes('viewBounds')) buttonBox = getButtonBox(leafletMap.getContainer());
-
+  function render(state) {
     const badges = getBadges(state).map((badge) => {
       const latLng = toLatLng(badge.point, state.referenceLon);
       const anchor = leafletMap.latLngToContainerPoint(latLng);
       return { ...badge, latLng, anchor, previousOffset: entriesByKey.get(badge.key)?.offset };
     });
     const size = leafletMap.getSize();
+    // Displaced markers keep clear of the terrain note, the buttons and the credit line.
     const placements = layOutBadges(badges, {
-      viewBox: { left: 0, top: 0, right: size.x, bottom: size.y },
-      reservedBoxes: [buttonBox],
+      left: 0,
+      top: NOTE_HEIGHT_PX,
+      right: size.x - sizes.touchTarget,
+      bottom: size.y - NOTE_HEIGHT_PX,
     });
 
     const coveredBoxes = [];

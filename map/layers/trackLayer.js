@@ -19,6 +19,7 @@ function createTrackLine(group, { positions, referenceLon }) {
   const addLine = (points) =>
     L.polyline(toLatLngs(points, referenceLon), {
       className: 'track-line',
+      smoothFactor: 2,
       interactive: false,
     }).addTo(group);
   const chunks = splitTrackAtGaps(positions)
