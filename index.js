@@ -7,11 +7,15 @@ import { defineBackgroundTasks } from './shared/device/backgroundTasks.js';
 import { createDeviceAdapters } from './shared/device/createDeviceAdapters.js';
 import { deviceActions } from './shared/device/deviceActions.js';
 import { readFirebaseConfig } from './shared/device/firebaseConfig.js';
+import { guardFetch } from './shared/device/guardFetch.js';
 import { unavailableBilling } from './shared/device/unavailableBilling.js';
 import { createAuthPersistence } from './shared/firebase/createAuthPersistence.js';
 import { createFirebaseBackend } from './shared/firebase/createFirebaseBackend.js';
 import { createServerClock } from './shared/firebase/createServerClock.js';
+import { LONG_TIMEOUT_MS } from './shared/firebase/requests.js';
 import { createServices } from './shared/services/createServices.js';
+
+guardFetch({ timeoutMs: LONG_TIMEOUT_MS });
 
 const backend = createFirebaseBackend({
   config: readFirebaseConfig(),
