@@ -1,10 +1,12 @@
 import { Asset } from 'expo-asset';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
+import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
 
 import baseMapAsset from '../../assets/generated/baseMap.mbtiles';
 
-const COPY_CHUNK_BYTES = 1024 * 1024;
+const PROGRESS_INTERVAL_MS = 250;
 
 function getPackagesDirectory() {
   return new Directory(Paths.document, 'map-packages');
@@ -15,22 +17,30 @@ function getPackageFile(packageId) {
   return new File(getPackagesDirectory(), packageId, 'package.mbtiles');
 }
 
+function preparePackageFile(packageId) {
+  const file = getPackageFile(packageId);
+  file.parentDirectory.create({ intermediates: true });
+  return file;
+}
+
 function openDatabaseFile(file) {
   return openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
 }
 
-/** `File.copy` has neither progress nor cancellation, so this copies one chunk per macrotask. */
-async function copyChunks(sourceHandle, destinationHandle, { onProgress, signal }) {
-  const totalBytes = sourceHandle.size;
-  let bytesWritten = 0;
-  for (;;) {
-    if (signal.aborted) throw new Error('The copy was aborted');
-    const chunk = sourceHandle.readBytes(COPY_CHUNK_BYTES);
-    if (chunk.length === 0) return;
-    destinationHandle.writeBytes(chunk);
-    bytesWritten += chunk.length;
-    onProgress({ bytesWritten, totalBytes });
-    await new Promise((resolve) => setTimeout(resolve, 0));
+/**
+ * `File.copy` has neither progress nor cancellation: after an abort, it runs to its end in a file
+ * that the caller has deleted. Copying in chunks is no alternative, because Android's garbage
+ * collector closes the descriptor of a content:// URI while its FileHandle is in use.
+ */
+async function copyFile({ uri, sizeBytes }, destination, { onProgress, signal }) {
+  const timerId = setInterval(
+    () => onProgress({ bytesWritten: destination.size ?? 0, totalBytes: sizeBytes ?? -1 }),
+    PROGRESS_INTERVAL_MS,
+  );
+  try {
+    await pTimeout(new File(uri).copy(destination), { milliseconds: Infinity, signal });
+  } finally {
+    clearInterval(timerId);
   }
 }
 
@@ -47,23 +57,15 @@ export function createMapFiles() {
       return openDatabaseFile(getPackageFile(packageId));
     },
 
-    async copyPackage(packageId, pickedFile, { onProgress, signal }) {
-      const destination = getPackageFile(packageId);
-      destination.create({ intermediates: true });
-      const sourceHandle = new File(pickedFile.uri).open(FileMode.ReadOnly);
-      const destinationHandle = destination.open(FileMode.WriteOnly);
-      try {
-        await copyChunks(sourceHandle, destinationHandle, { onProgress, signal });
-      } finally {
-        sourceHandle.close();
-        destinationHandle.close();
-      }
+    async copyPackage(packageId, pickedFile, options) {
+      const destination = preparePackageFile(packageId);
+      // The iOS picker returns the app's own temporary copy, which would otherwise stay on disk.
+      if (Platform.OS === 'ios') await new File(pickedFile.uri).move(destination);
+      else await copyFile(pickedFile, destination, options);
     },
 
     async downloadPackage(packageId, url, { onProgress, signal }) {
-      const destination = getPackageFile(packageId);
-      destination.parentDirectory.create({ intermediates: true });
-      await File.downloadFileAsync(url, destination, { onProgress, signal });
+      await File.downloadFileAsync(url, preparePackageFile(packageId), { onProgress, signal });
     },
 
     async getPackageSizeBytes(packageId) {
