@@ -4,11 +4,11 @@ import { openDatabaseAsync } from 'expo-sqlite';
  * Opens the file on first use, so that a failure rejects `services.start()`, which the user can
  * retry, instead of crashing the entry point.
  */
-export function createDatabase(fileName = 'trailkin.db') {
+export function createDatabase() {
   let connectionPromise = null;
 
   function getConnection() {
-    connectionPromise ??= openDatabaseAsync(fileName).catch((error) => {
+    connectionPromise ??= openDatabaseAsync('trailkin.db').catch((error) => {
       connectionPromise = null;
       throw error;
     });
@@ -20,11 +20,5 @@ export function createDatabase(fileName = 'trailkin.db') {
     runAsync: async (sql, params = []) => (await getConnection()).runAsync(sql, params),
     getFirstAsync: async (sql, params = []) => (await getConnection()).getFirstAsync(sql, params),
     getAllAsync: async (sql, params = []) => (await getConnection()).getAllAsync(sql, params),
-
-    async closeAsync() {
-      const connection = await connectionPromise;
-      connectionPromise = null;
-      await connection?.closeAsync();
-    },
   };
 }

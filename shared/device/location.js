@@ -68,8 +68,7 @@ async function getStatus() {
 
 async function startTask() {
   const isRunning = await Location.hasStartedLocationUpdatesAsync(LOCATION_TASK_NAME);
-  // Android throws when a task is registered in the background. In the foreground, registering
-  // again revives a task that the system restored while location services were off.
+  // Android throws when a task is registered in the background.
   if (isRunning && AppState.currentState !== 'active') return;
   await Location.startLocationUpdatesAsync(LOCATION_TASK_NAME, TASK_OPTIONS);
 }
@@ -106,6 +105,16 @@ export function createLocation() {
     }
     mode = nextMode;
   }
+
+  // Android restores a task without its foreground service and timeInterval, and with no updates at
+  // all if location services were off. Only registering it again in the foreground repairs it.
+  async function renewTask() {
+    if (mode === 'background') await startTask();
+  }
+
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') runSerially(renewTask).catch(console.error);
+  });
 
   return {
     getStatus,

@@ -1,6 +1,8 @@
 import { AppState, Platform } from 'react-native';
 
+import { flushPromises } from '../../tests/support/flushPromises.js';
 import {
+  changeAppState,
   createNativeLocation,
   nativeModules,
   resetNativeModules,
@@ -92,6 +94,26 @@ describe('starting and stopping', () => {
     expect(ExpoLocation.startLocationUpdatesAsync).not.toHaveBeenCalled();
   });
 
+  test('registers an adopted task again when the app is opened', async () => {
+    AppState.currentState = 'background';
+    ExpoLocation.hasStartedLocationUpdatesAsync.mockResolvedValue(true);
+    await createLocation().startUpdates({ isBackground: true });
+
+    changeAppState('active');
+    await flushPromises();
+
+    expect(ExpoLocation.startLocationUpdatesAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not start the task when the app is opened with tracking off', async () => {
+    await createLocation().stopUpdates();
+
+    changeAppState('active');
+    await flushPromises();
+
+    expect(ExpoLocation.startLocationUpdatesAsync).not.toHaveBeenCalled();
+  });
+
   test('registers the task once for two concurrent calls', async () => {
     const location = createLocation();
 
@@ -144,6 +166,15 @@ describe('status', () => {
       backgroundPermission: 'granted',
       isPrecise: true,
       areServicesEnabled: true,
+    });
+  });
+
+  test('reports location services as off although the permission is granted', async () => {
+    ExpoLocation.hasServicesEnabledAsync.mockResolvedValue(false);
+
+    expect(await createLocation().getStatus()).toMatchObject({
+      permission: 'granted',
+      areServicesEnabled: false,
     });
   });
 

@@ -1,9 +1,7 @@
-import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { addNetworkStateListener } from 'expo-network';
 import isEqual from 'lodash/isEqual.js';
 
 export const network = {
-  getIsConnected: async () => (await getNetworkStateAsync()).isConnected,
-
   /** Also calls `listener` on a handover between networks, which drops open connections. */
   subscribe(listener) {
     let previousState = null;

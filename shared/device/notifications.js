@@ -35,17 +35,22 @@ async function registerWithSystem() {
   await Notifications.setNotificationCategoryAsync(ALERT_CATEGORY_ID, [ACKNOWLEDGE_ACTION]);
 }
 
-async function hasBlockedSafetyChannel() {
-  if (Platform.OS !== 'android') return false;
+async function hasMutedSafetyChannel() {
   const channels = await Notifications.getNotificationChannelsAsync();
-  return channels.some(
-    ({ id, importance }) =>
-      SAFETY_CHANNEL_IDS.includes(id) && importance === Notifications.AndroidImportance.NONE,
-  );
+  return channels
+    .filter(({ id }) => SAFETY_CHANNEL_IDS.includes(id))
+    .some(
+      ({ importance, sound }) => importance < Notifications.AndroidImportance.DEFAULT || !sound,
+    );
 }
 
-async function convertToPermission({ status, canAskAgain }) {
-  if (status === 'granted') return (await hasBlockedSafetyChannel()) ? 'denied' : 'granted';
+/** A grant counts only if an SOS can sound. */
+async function convertToPermission({ status, canAskAgain, ios }) {
+  if (status === 'granted') {
+    const isMuted =
+      Platform.OS === 'ios' ? ios.allowsSound === false : await hasMutedSafetyChannel();
+    return isMuted ? 'denied' : 'granted';
+  }
   // Android 13 and later report the status "denied" before the first request.
   return canAskAgain ? 'undetermined' : 'denied';
 }

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { nativeModules, resetNativeModules } from '../../tests/support/nativeModules.js';
 import { createNotifications } from './notifications.js';
 
+const { AndroidImportance } = jest.requireActual('expo-notifications');
 const {
   ExpoNotificationCategoriesModule: categories,
   ExpoNotificationChannelManager: channels,
@@ -117,15 +118,24 @@ test.each([
 ])(
   'reports $status with canAskAgain $canAskAgain as $expected',
   async ({ expected, ...response }) => {
-    permissions.getPermissionsAsync.mockResolvedValue(response);
+    permissions.getPermissionsAsync.mockResolvedValue({ ...response, ios: { allowsSound: true } });
 
     expect(await createNotifications().getPermission()).toBe(expected);
   },
 );
 
-if (Platform.OS === 'android') {
-  const IMPORTANCE_NONE = 2;
+if (Platform.OS === 'ios') {
+  test('reports the permission as denied when the user has turned sounds off', async () => {
+    permissions.getPermissionsAsync.mockResolvedValue({
+      status: 'granted',
+      ios: { allowsSound: false },
+    });
 
+    expect(await createNotifications().getPermission()).toBe('denied');
+  });
+}
+
+if (Platform.OS === 'android') {
   test('shows an SOS on its own channel', async () => {
     await createNotifications().show({ ...NOTIFICATION, channel: 'sos' });
 
@@ -133,13 +143,21 @@ if (Platform.OS === 'android') {
     expect(getLastRequest().trigger).toEqual({ type: 'channel', channelId: 'sos' });
   });
 
-  test('reports the permission as denied when the user has blocked the SOS channel', async () => {
-    channels.getNotificationChannelsAsync.mockResolvedValue([
-      { id: 'sos', importance: IMPORTANCE_NONE },
-    ]);
+  test.each([
+    { importance: 'MAX', sound: 'default', expected: 'granted' },
+    { importance: 'NONE', sound: 'default', expected: 'denied' },
+    { importance: 'LOW', sound: 'default', expected: 'denied' },
+    { importance: 'MAX', sound: null, expected: 'denied' },
+  ])(
+    'reports an SOS channel of importance $importance and sound $sound as $expected',
+    async ({ importance, sound, expected }) => {
+      channels.getNotificationChannelsAsync.mockResolvedValue([
+        { id: 'sos', importance: AndroidImportance[importance], sound },
+      ]);
 
-    expect(await createNotifications().getPermission()).toBe('denied');
-  });
+      expect(await createNotifications().getPermission()).toBe(expected);
+    },
+  );
 
   test('delivers a press on Acknowledge from the background task', async () => {
     const notifications = createNotifications();

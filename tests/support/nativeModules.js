@@ -31,7 +31,7 @@ const DEFAULT_RESULTS = {
     watchDeviceHeading: null,
     watchPositionImplAsync: null,
   },
-  ExpoNetwork: { getNetworkStateAsync: { type: 'NONE', isConnected: false } },
+  ExpoNetwork: {},
   ExpoNotificationCategoriesModule: { setNotificationCategoryAsync: null },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationChannelManager: {
@@ -39,8 +39,7 @@ const DEFAULT_RESULTS = {
     setNotificationChannelAsync: null,
   },
   ExpoNotificationPermissionsModule: {
-    getPermissionsAsync: GRANTED,
-    requestPermissionsAsync: GRANTED,
+    getPermissionsAsync: { ...GRANTED, ios: { allowsSound: true } },
   },
   ExpoNotificationPresenter: { dismissAllNotificationsAsync: null, dismissNotificationAsync: null },
   ExpoNotificationScheduler: {
@@ -79,11 +78,19 @@ expoModulesCore.requireNativeModule = (moduleName) => {
 
 /** Restores the default results and puts the app in the foreground. */
 export function resetNativeModules() {
+  AppState.addEventListener.mockClear();
   AppState.currentState = 'active';
   for (const [moduleName, results] of Object.entries(DEFAULT_RESULTS)) {
     for (const [functionName, result] of Object.entries(results)) {
       nativeModules[moduleName][functionName].mockReset().mockReturnValue(result);
     }
+  }
+}
+
+export function changeAppState(state) {
+  AppState.currentState = state;
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') listener(state);
   }
 }
 
