@@ -10,15 +10,7 @@ import { useInviteLinks } from '../components/invite/useInviteLinks.js';
 import { IncomingSosOverlay } from '../components/sos/IncomingSosOverlay.js';
 import { useServiceState } from '../global/servicesContext.js';
 import { colors } from '../global/theme.js';
-import { OnboardingScreen } from '../screens/OnboardingScreen.js';
-import { PermissionsScreen } from '../screens/PermissionsScreen.js';
-import { historyScreens } from './historyScreens.js';
-import { mapScreens } from './mapScreens.js';
-import { plusScreens } from './plusScreens.js';
-import { safetyScreens } from './safetyScreens.js';
-import { settingsScreens } from './settingsScreens.js';
-import { TabNavigator } from './TabNavigator.js';
-import { tripScreens } from './tripScreens.js';
+import { MAIN_SCREENS, ONBOARDING_SCREENS } from './stackScreens.js';
 import { useOpenedNotification } from './useOpenedNotification.js';
 
 const Stack = createStackNavigator();
@@ -27,21 +19,8 @@ const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.surface },
 };
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
-const ONBOARDING_SCREENS = [
-  { name: 'Onboarding', component: OnboardingScreen },
-  { name: 'Permissions', component: PermissionsScreen },
-];
-const MAIN_SCREENS = [
-  { name: 'Tabs', component: TabNavigator },
-  ...tripScreens,
-  ...safetyScreens,
-  ...settingsScreens,
-  ...plusScreens,
-  ...mapScreens,
-  ...historyScreens,
-];
+// Without `presentation`, a screen that is opened from a modal would become a modal too.
+const SCREEN_OPTIONS = { headerShown: false, presentation: 'card', cardStyle: { flex: 1 } };
 
 export function RootNavigator() {
   const navigationRef = useNavigationContainerRef();

@@ -57,6 +57,28 @@ describe('the tab bar', () => {
   });
 });
 
+describe('the connection pill', () => {
+  test('counts the updates that wait while offline', async () => {
+    const [ana] = (await createGroup()).phones;
+    await renderApp(ana);
+
+    await runInAct(() => ana.setIsOnline(false));
+    await runInAct(() => ana.reportFix());
+
+    expect(screen.getByText('Offline · 1 update waiting')).toBeOnTheScreen();
+  });
+
+  test('disappears after reconnecting', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    await renderApp(ana);
+
+    await runInAct(() => ana.setIsOnline(true));
+
+    expect(screen.queryByText(/^Offline/)).toBeNull();
+  });
+});
+
 describe('an invite link', () => {
   const INVITE_URL = 'trailkin://join/K7M4QX';
 

@@ -1,3 +1,0 @@
-import { OfflineMapsScreen } from '../screens/OfflineMapsScreen.js';
-
-export const mapScreens = [{ name: 'OfflineMaps', component: OfflineMapsScreen }];

@@ -1,3 +1,0 @@
-import { SosScreen } from '../screens/SosScreen.js';
-
-export const safetyScreens = [{ name: 'Sos', component: SosScreen }];
