@@ -1,8 +1,8 @@
 import Constants from 'expo-constants';
 
 import { MAP_CREDITS, RETENTION_FACTS, SHARING_FACTS } from '../components/settings/aboutFacts.js';
-import { FactList } from '../components/settings/FactList.js';
 import { Columns } from '../components/ui/Columns.js';
+import { FactList } from '../components/ui/FactList.js';
 import { Screen } from '../components/ui/Screen.js';
 
 export function AboutScreen({ navigation }) {

@@ -1,7 +1,7 @@
 import { LIMIT_FACTS } from '../components/settings/aboutFacts.js';
 import { Disclaimer } from '../components/settings/Disclaimer.js';
-import { FactList } from '../components/settings/FactList.js';
 import { Columns } from '../components/ui/Columns.js';
+import { FactList } from '../components/ui/FactList.js';
 import { Screen } from '../components/ui/Screen.js';
 
 export function DisclaimerScreen({ navigation }) {

@@ -11,7 +11,7 @@ export function LaunchScreen({ hasFailed, onRetry }) {
           icon="database-alert-outline"
           tone="danger"
           title="Trailkin could not start"
-          message="It is not sharing your position and cannot send an SOS. Free up some storage on this phone, then try again."
+          message="It is not sharing your position and cannot send an SOS, so in an emergency call for help. Free up some storage on this phone, then try again."
         >
           <Button label="Try again" onPress={onRetry} />
         </EmptyState>

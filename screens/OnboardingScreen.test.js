@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { createSinglePhone } from '../tests/support/createSinglePhone.js';
 import { renderApp } from '../tests/support/renderApp.js';
-import { fillField, pressButton, pressByRole } from '../tests/support/screenActions.js';
+import { fillField, pressButton, pressByRole, runInAct } from '../tests/support/screenActions.js';
 
 jest.useFakeTimers();
 
@@ -23,6 +24,17 @@ test('shows the disclaimer', async () => {
   await renderFreshInstall();
 
   expect(screen.getByText(/not an emergency service/)).toBeOnTheScreen();
+});
+
+test('hides the welcome header only while the keyboard is open', async () => {
+  await renderFreshInstall();
+  const event = { endCoordinates: { screenY: 500, height: 300 } };
+
+  await runInAct(() => DeviceEventEmitter.emit('keyboardDidShow', event));
+  expect(screen.queryByText('Keep your group together')).toBeNull();
+
+  await runInAct(() => DeviceEventEmitter.emit('keyboardDidHide', event));
+  expect(screen.getByText('Keep your group together')).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,9 +1,9 @@
 import { PERMISSION_FACTS } from '../components/onboarding/permissionFacts.js';
 import { useOnboardingCompletion } from '../components/onboarding/useOnboardingCompletion.js';
-import { FactList } from '../components/settings/FactList.js';
 import { Button } from '../components/ui/Button.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { Columns } from '../components/ui/Columns.js';
+import { FactList } from '../components/ui/FactList.js';
 import { FieldError } from '../components/ui/FieldError.js';
 import { Notice } from '../components/ui/Notice.js';
 import { Screen } from '../components/ui/Screen.js';

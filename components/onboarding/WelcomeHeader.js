@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../global/theme.js';
+import { sizes, spacing } from '../../global/theme.js';
 import { Logo } from '../ui/Logo.js';
 import { Text } from '../ui/Text.js';
+import { useIsKeyboardVisible } from '../ui/useIsKeyboardVisible.js';
 import { useIsShort } from '../ui/useIsShort.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { TrailIllustration } from './TrailIllustration.js';
@@ -10,6 +11,10 @@ import { TrailIllustration } from './TrailIllustration.js';
 export function WelcomeHeader() {
   const hasIllustration = !useIsShort();
   const isSplit = useIsWide() && hasIllustration;
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  // The full header would push the name field behind the keyboard.
+  if (isKeyboardVisible) return null;
 
   return (
     <View style={styles.header}>
@@ -21,7 +26,12 @@ export function WelcomeHeader() {
           </View>
         )}
         <View style={[styles.texts, isSplit && styles.half]}>
-          <Text role="heading" variant="display" color="onBrand">
+          <Text
+            role="heading"
+            variant="display"
+            color="onBrand"
+            maxFontSizeMultiplier={sizes.maxChromeFontScale}
+          >
             Keep your group together
           </Text>
           <Text color="onBrandSecondary">

@@ -1,17 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing, tones } from '../../global/theme.js';
+import { radii, sizes, spacing, tones } from '../../global/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 /** `tone` is a key of `tones`. */
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export function Badge({ label, tone = 'neutral', icon, isInHeader = false, style }) {
   const { color, backgroundColor } = tones[tone];
 
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
       {icon && <Icon name={icon} size={14} color={color} />}
-      <Text variant="badge" color={color} style={styles.label}>
+      <Text
+        variant="badge"
+        color={color}
+        maxFontSizeMultiplier={isInHeader ? sizes.maxChromeFontScale : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

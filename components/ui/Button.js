@@ -15,9 +15,15 @@ const VARIANTS = {
     borderColor: colors.outline,
   },
   text: { color: colors.action, paddingHorizontal: 0, borderWidth: 0 },
-  onBrand: { color: colors.action, backgroundColor: colors.surface, borderRadius: radii.pill },
+  onBrand: {
+    color: colors.action,
+    maxFontScale: sizes.maxChromeFontScale,
+    backgroundColor: colors.surface,
+    borderRadius: radii.pill,
+  },
   onBrandOutline: {
     color: colors.onBrand,
+    maxFontScale: sizes.maxChromeFontScale,
     backgroundColor: colors.onBrandFill,
     borderColor: colors.onBrandBorder,
     borderRadius: radii.pill,
@@ -35,7 +41,7 @@ export function Button({
   style,
   ...touchableProps
 }) {
-  const { color, ...variantStyle } = VARIANTS[variant];
+  const { color, maxFontScale, ...variantStyle } = VARIANTS[variant];
 
   return (
     <Touchable
@@ -48,7 +54,7 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {icon && !isLoading && <Icon name={icon} size={19} color={color} />}
-      <Text variant="label" color={color} style={styles.label}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </Text>
     </Touchable>

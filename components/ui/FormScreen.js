@@ -1,13 +1,16 @@
 import { StatusBar } from 'expo-status-bar';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, layouts, sizes, spacing } from '../../global/theme.js';
+import { colors, layouts, spacing } from '../../global/theme.js';
 import { Footer } from './Footer.js';
-import { IconButton } from './IconButton.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
-import { Text } from './Text.js';
+import { ModalHeader } from './ModalHeader.js';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible.js';
 import { useSideInsets } from './useSideInsets.js';
+
+/** In a lower window, the title, the footer and the keyboard would leave no room for a field. */
+const MIN_HEIGHT_FOR_TITLE_AND_KEYBOARD = 480;
 
 /** A full-screen modal with a white header, whose `footer` stays above the keyboard. */
 export function FormScreen({
@@ -20,26 +23,14 @@ export function FormScreen({
 }) {
   const { top, bottom } = useSafeAreaInsets();
   const sideInsets = useSideInsets();
+  const { height } = useWindowDimensions();
+  const hasRoomForTitle = !useIsKeyboardVisible() || height >= MIN_HEIGHT_FOR_TITLE_AND_KEYBOARD;
 
   return (
     <KeyboardSafeView>
       <StatusBar style="dark" />
       <View style={[styles.header, sideInsets, { paddingTop: top }]}>
-        <Text
-          role="heading"
-          variant="title"
-          maxFontSizeMultiplier={sizes.maxChromeFontScale}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-        <IconButton
-          icon="close"
-          label="Close"
-          color="text"
-          onPress={onClose}
-          style={styles.closeButton}
-        />
+        {hasRoomForTitle && <ModalHeader title={title} onClose={onClose} />}
       </View>
       {isScrollable ? (
         <ScrollView
@@ -57,14 +48,7 @@ export function FormScreen({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderBottomWidth: 1,
-    borderBottomColor: colors.border,
-  },
-  title: { flex: 1, marginLeft: spacing.lg },
-  closeButton: { margin: spacing.xs },
+  header: { borderBottomWidth: 1, borderBottomColor: colors.border },
   body: { flex: 1 },
   content: { gap: spacing.lg, padding: spacing.lg },
 });

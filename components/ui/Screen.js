@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, layouts, radii, sizes, spacing } from '../../global/theme.js';
 import { Footer } from './Footer.js';
 import { TitleBar } from './TitleBar.js';
+import { useIsShort } from './useIsShort.js';
 import { useSideInsets } from './useSideInsets.js';
 import { useTabBarInset } from './useTabBarInset.js';
 
@@ -30,6 +31,7 @@ export function Screen({
   const { top } = useSafeAreaInsets();
   const sideInsets = useSideInsets();
   const tabBarInset = useTabBarInset();
+  const isShort = useIsShort();
   const background = { backgroundColor: colors[tone] };
 
   const header = headerContent && (
@@ -47,6 +49,7 @@ export function Screen({
             title={title}
             subtitle={subtitle}
             subtitleColor={tone === 'brand' ? 'onBrandSecondary' : 'onBrand'}
+            isCompact={isShort && !isScrollable}
             onBack={onBack}
             trailing={headerRight}
           />

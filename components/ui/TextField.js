@@ -33,6 +33,8 @@ export function TextField({ label, hint, error, suffix, isInline = false, style,
         >
           <TextInput
             aria-label={label}
+            // iOS keeps the caret above the keyboard only if the form scrolls, not the input.
+            scrollEnabled={false}
             placeholderTextColor={colors.placeholder}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}

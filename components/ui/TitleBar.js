@@ -4,7 +4,13 @@ import { sizes, spacing } from '../../global/theme.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 
-export function TitleBar({ title, subtitle, subtitleColor, onBack, trailing }) {
+/** A longer title is set smaller, so that a trip name of the maximum length fits a small phone. */
+const MAX_LARGE_TITLE_LENGTH = 28;
+
+/** `isCompact` truncates the title to one line. */
+export function TitleBar({ title, subtitle, subtitleColor, isCompact, onBack, trailing }) {
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
+
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -21,8 +27,8 @@ export function TitleBar({ title, subtitle, subtitleColor, onBack, trailing }) {
           role="heading"
           variant="title"
           color="onBrand"
-          numberOfLines={2}
-          style={styles.title}
+          numberOfLines={isCompact ? 1 : 3}
+          style={[styles.title, isLong && styles.longTitle]}
           maxFontSizeMultiplier={sizes.maxChromeFontScale}
         >
           {title}
@@ -31,6 +37,7 @@ export function TitleBar({ title, subtitle, subtitleColor, onBack, trailing }) {
           <Text
             variant="metadata"
             color={subtitleColor}
+            numberOfLines={2}
             maxFontSizeMultiplier={sizes.maxChromeFontScale}
           >
             {subtitle}
@@ -54,4 +61,5 @@ const styles = StyleSheet.create({
   backButton: { marginLeft: -spacing.md, marginRight: -spacing.sm },
   titles: { flex: 1 },
   title: { textAlign: 'left' },
+  longTitle: { fontSize: 14, lineHeight: 19 },
 });

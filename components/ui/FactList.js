@@ -1,6 +1,6 @@
-import { Card } from '../ui/Card.js';
-import { ListRow } from '../ui/ListRow.js';
-import { Section } from '../ui/Section.js';
+import { Card } from './Card.js';
+import { ListRow } from './ListRow.js';
+import { Section } from './Section.js';
 
 /** `facts` is a list of `{ icon, title, text }`. */
 export function FactList({ title, facts }) {
