@@ -1,18 +1,9 @@
-import { MAX_GPX_BYTES } from '../../functions/contract/limits.js';
 import { UserError } from './errors.js';
-import { formatBytes } from './format.js';
 import { parseGpxDocument, parseXml } from './gpxDocument.js';
 import { parsePoint, readPoints } from './gpxPoints.js';
 import { flattenSegments, getTotalLengthM } from './routeSegments.js';
 
 const ROUTE_POINT_START_PATTERN = /<(?:[\w.-]+:)?rtept/;
-
-/** Lets a caller refuse a file by its size before reading it into memory. */
-export function checkGpxSize(sizeBytes) {
-  if (sizeBytes > MAX_GPX_BYTES) {
-    throw new UserError(`This file is too large. The limit is ${formatBytes(MAX_GPX_BYTES)}.`);
-  }
-}
 
 function getText(element) {
   return element?.['#text'] ?? '';
@@ -73,7 +64,6 @@ function readGeometry(gpx, waypoints) {
  * is null if the file has none. Throws a UserError for an unusable file.
  */
 export function parseGpx(bytes) {
-  checkGpxSize(bytes.length);
   const gpx = parseGpxDocument(bytes);
   const waypoints = readWaypoints(gpx);
   const { name, segments } = readGeometry(gpx, waypoints);

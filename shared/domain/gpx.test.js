@@ -78,6 +78,7 @@ describe('name', () => {
     ['007', '007'],
     ['Up &amp; down &#337;', 'Up & down ő'],
     ['Devil&apos;s &quot;path&quot;', 'Devil\'s "path"'],
+    ['<![CDATA[Devil\'s "path"]]>', 'Devil\'s "path"'],
     ['<![CDATA[\n<b>A &amp; B</b>\n]]>', '<b>A &amp; B</b>'],
   ])('reads %j as %j in a track and in a route', (nameXml, expected) => {
     const elements = [TRACK, ROUTE].map((xml) => xml.replace('>', `><name>${nameXml}</name>`));
@@ -152,6 +153,16 @@ describe('refusals', () => {
     ['entity definitions', `<!DOCTYPE gpx [<!ENTITY a "&b;&b;">]><gpx>&a;</gpx>`, 'XML entities'],
     ['too many elements', createGpxBytes('<a/>'.repeat(200_001)), '200,000 entries'],
     ['an oversized text', createGpxBytes('a'.repeat(2_000_001)), '2,000,000 characters'],
+    [
+      'an oversized CDATA section',
+      createGpxBytes(`<![CDATA[${'<'.repeat(2_000_001)}]]>`),
+      '2,000,000 characters',
+    ],
+    [
+      'CDATA that expands when escaped',
+      createGpxBytes(`<a><![CDATA[${'"'.repeat(300_000)}]]></a>`.repeat(18)),
+      'The limit is 30 MB',
+    ],
   ])('names the cause for %s', (_, content, expectedMessage) => {
     expect(() => parseGpx(Buffer.from(content))).toThrow(expectedMessage);
   });

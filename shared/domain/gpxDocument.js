@@ -1,9 +1,11 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { getEncoding } from 'encoding-sniffer/sniffer';
 import { XMLParser } from 'fast-xml-parser';
+import escape from 'lodash/escape.js';
 
+import { MAX_GPX_BYTES } from '../../functions/contract/limits.js';
 import { UserError } from './errors.js';
-import { formatCount } from './format.js';
+import { formatBytes, formatCount } from './format.js';
 
 const MAX_NESTING_DEPTH = 100;
 /** Counts parsed elements and attributes, which excludes those of track and route points. */
@@ -32,21 +34,40 @@ const PARSER_OPTIONS = {
   stopNodes: ['gpx.trk.trkseg', 'gpx.rte'],
 };
 
-/** Returns equivalent XML in which every `<` starts a tag. */
+/** Lets a caller refuse a file by its size before reading it into memory. */
+export function checkGpxSize(sizeBytes) {
+  if (sizeBytes > MAX_GPX_BYTES) {
+    throw new UserError(`This file is too large. The limit is ${formatBytes(MAX_GPX_BYTES)}.`);
+  }
+}
+
+function createTextLengthError() {
+  const limit = formatCount(MAX_TEXT_LENGTH, 'character');
+  return new UserError(`This GPX file has a text longer than ${limit}. Export only the route.`);
+}
+
+/**
+ * Returns equivalent XML in which every `<` starts a tag. `replace` would hold all matches in memory
+ * at once, and could not stop when escaping has expanded the text beyond the limit.
+ */
 function removeCommentsAndCdata(xml) {
-  return xml.replace(COMMENT_OR_CDATA_PATTERN, (match, cdata = '') =>
-    cdata.replaceAll('&', '&amp;').replaceAll('<', '&lt;'),
-  );
+  let result = '';
+  let startIndex = 0;
+  for (const match of xml.matchAll(COMMENT_OR_CDATA_PATTERN)) {
+    const [markup, cdata = ''] = match;
+    if (cdata.length > MAX_TEXT_LENGTH) throw createTextLengthError();
+    result += xml.slice(startIndex, match.index) + escape(cdata);
+    checkGpxSize(result.length);
+    startIndex = match.index + markup.length;
+  }
+  return result + xml.slice(startIndex);
 }
 
 function checkTextLengths(xml) {
   let startIndex = 0;
   while (xml.length - startIndex > MAX_TEXT_LENGTH) {
     const tagIndex = xml.lastIndexOf('<', startIndex + MAX_TEXT_LENGTH);
-    if (tagIndex < startIndex) {
-      const limit = formatCount(MAX_TEXT_LENGTH, 'character');
-      throw new UserError(`This GPX file has a text longer than ${limit}. Export only the route.`);
-    }
+    if (tagIndex < startIndex) throw createTextLengthError();
     startIndex = tagIndex + 1;
   }
 }
@@ -82,6 +103,7 @@ export function parseXml(xml) {
 /** Returns the `gpx` element of a complete GPX file, or throws a UserError that names the cause. */
 export function parseGpxDocument(bytes) {
   if (bytes.length === 0) throw new UserError('This file is empty.');
+  checkGpxSize(bytes.length);
   const decoder = new TextDecoder(getEncoding(bytes, { defaultEncoding: 'utf-8' }));
   const xml = removeCommentsAndCdata(decoder.decode(bytes));
 

@@ -13,7 +13,7 @@ import { fillElevations, getAscentM, removeElevationSpikes } from './routeElevat
 import { flattenSegments, splitSegments } from './routeSegments.js';
 import { simplifySegments } from './routeSimplification.js';
 
-export { checkGpxSize } from './gpx.js';
+export { checkGpxSize } from './gpxDocument.js';
 
 const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
