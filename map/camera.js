@@ -11,15 +11,20 @@ const BUTTON_COLUMN_PX = 24;
 /** A followed marker that comes this close to an edge moves the map. */
 const EDGE_PX = 24;
 
-function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
-  if (overviewBounds) return L.latLngBounds(toLatLngBounds(overviewBounds));
-  const points = (route?.points ?? []).concat((tracks ?? []).flatMap((track) => track.positions));
+function getPointBounds(points, referenceLon) {
   return L.latLngBounds(toLatLngs(points, referenceLon));
 }
 
+function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
+  if (overviewBounds) return L.latLngBounds(toLatLngBounds(overviewBounds));
+  const positions = (tracks ?? []).flatMap((track) => track.positions);
+  return getPointBounds(positions.length > 0 ? positions : (route?.points ?? []), referenceLon);
+}
+
 /**
- * Decides what the map shows. In the modes 'overview' (route and members), 'team' and 'self' it
- * keeps those members in view. A gesture or a focus selects 'manual', in which updates never move it.
+ * Decides what the map shows. The initial mode, 'overview', shows a live team in its surroundings,
+ * and otherwise all tracks or the whole route. It keeps the members in view, as 'team' and 'self' do.
+ * A gesture or a focus selects 'manual', in which updates never move the map.
  */
 export function createCamera(leafletMap) {
   let mode = 'overview';
@@ -45,13 +50,21 @@ export function createCamera(leafletMap) {
     leafletMap.setView(latLng, zoom);
   }
 
+  function fitOverview(memberBounds, options) {
+    if (memberBounds.isValid() && !state.tracks) {
+      fitBounds(memberBounds, { ...options, maxZoom: state.initialTeamZoom });
+      return;
+    }
+    const bounds = getOverviewBounds(state);
+    if (bounds.isValid()) fitBounds(bounds, options);
+    else leafletMap.setView(WORLD_CENTER, MIN_ZOOM, options);
+  }
+
   function fitMode(options) {
     const bounds = L.latLngBounds(getFollowedLatLngs());
-    if (mode === 'overview') bounds.extend(getOverviewBounds(state));
-
+    if (mode === 'overview') fitOverview(bounds, options);
+    if (mode === 'team' && bounds.isValid()) fitBounds(bounds, options);
     if (mode === 'self' && bounds.isValid()) leafletMap.panTo(bounds.getCenter(), options);
-    else if (bounds.isValid()) fitBounds(bounds, options);
-    else if (mode === 'overview') leafletMap.setView(WORLD_CENTER, MIN_ZOOM, options);
   }
 
   function isNearEdge(latLng) {
@@ -74,7 +87,7 @@ export function createCamera(leafletMap) {
 
     const hasNewContent =
       ['route', 'tracks', 'overviewBounds'].some((key) => state[key] !== previousState?.[key]) ||
-      (previousState.locatedMembers.length === 0 && state.locatedMembers.length > 0);
+      state.locatedMembers.length > previousState.locatedMembers.length;
     if (hasNewContent || getFollowedLatLngs().some(isNearEdge)) fitMode({ animate: false });
   }
 
@@ -97,7 +110,7 @@ export function createCamera(leafletMap) {
 
     fitRoute() {
       mode = 'manual';
-      fitBounds(getOverviewBounds(state));
+      fitBounds(getPointBounds(state.route.points, state.referenceLon));
     },
 
     fitTeam() {

@@ -44,18 +44,19 @@ export function createMap(container, { readTile, onEvent }) {
   const routeLabelLayer = createRouteLabelLayer(leafletMap);
 
   // Each renderer is { inputs, render(state, changedKeys) }, and runs when one of its inputs changes.
+  // The controls come first, because the team layer measures them.
   const renderers = [
     createButtonControl(leafletMap, { camera }),
+    createNoteControl(leafletMap, { readTile }),
+    createScaleControl(leafletMap),
     createTileLayers(leafletMap, { readTile }),
     createGridLayer(leafletMap),
     createBoundsLayer(leafletMap),
     createRouteLayer(leafletMap),
     routeLabelLayer,
     createTrackLayer(leafletMap),
-    createTeamLayer(leafletMap, { onEvent, onLayout: routeLabelLayer.hideCaptionsUnder }),
+    createTeamLayer(leafletMap, { routeLabelLayer, onEvent }),
     createDrawingLayer(leafletMap, { onEvent }),
-    createNoteControl(leafletMap, { readTile }),
-    createScaleControl(leafletMap),
   ];
   let state = INITIAL_STATE;
   let renderedState = {};

@@ -9,7 +9,7 @@ export function createElement(tagName, className, ...children) {
   return element;
 }
 
-/** Assigning `textContent` invalidates the layout even when the text is the same. */
+/** Assigning the same `textContent` would invalidate the layout and clear a selection. */
 export function setText(element, text) {
   if (element.textContent !== text) element.textContent = text;
 }
@@ -33,5 +33,17 @@ export function createElementMarker(latLng, element, options) {
 /** Adds `element` above the map. Taps on it do not reach the map. */
 export function addOverlay(leafletMap, element) {
   L.DomEvent.disableClickPropagation(element);
+  element.classList.add('map-overlay');
   return leafletMap.getContainer().appendChild(element);
+}
+
+/** Returns the box that each overlay covers, in container pixels. */
+export function getOverlayBoxes(leafletMap) {
+  const overlays = leafletMap.getContainer().querySelectorAll('.map-overlay');
+  return Array.from(overlays, ({ offsetLeft, offsetTop, offsetWidth, offsetHeight }) => ({
+    left: offsetLeft,
+    top: offsetTop,
+    right: offsetLeft + offsetWidth,
+    bottom: offsetTop + offsetHeight,
+  }));
 }

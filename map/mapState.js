@@ -13,6 +13,7 @@ export const INITIAL_STATE = {
   selectedMemberId: null,
   focus: null,
   overviewBounds: null,
+  initialTeamZoom: 14,
   hasButtons: true,
 
   // The map derives the rest.

@@ -46,7 +46,7 @@ export function ElevationProfile({ profile, units }) {
       <View style={styles.labels}>
         <Text variant="metadata">Start</Text>
         <Text variant="metadata">{formatDistance(lengthM / 2, units)}</Text>
-        <Text variant="metadata">Finish</Text>
+        <Text variant="metadata">{formatDistance(lengthM, units)}</Text>
       </View>
     </View>
   );

@@ -32,6 +32,8 @@ export function createButtonControl(leafletMap, { camera }) {
       routeButton.hidden = !route;
       teamButton.hidden = locatedMembers.every((member) => member.isSelf);
       selfButton.hidden = !locatedMembers.some((member) => member.isSelf);
+      const fitButtons = [routeButton, teamButton, selfButton].filter((button) => !button.hidden);
+      buttons.classList.toggle('is-long', fitButtons.length > 1);
     },
   };
 }

@@ -26,8 +26,9 @@ function hasTerrain(mapPackage) {
 /** Credits the data at the center of the view, and says so when it has no terrain or water. */
 export function createNoteControl(leafletMap, { readTile }) {
   const note = addOverlay(leafletMap, createElement('div', 'terrain-note'));
-  const credit = addOverlay(leafletMap, createElement('div', 'map-credit'));
-  note.hidden = true;
+  const credit = addOverlay(leafletMap, createElement('div', 'map-credit', BASE_MAP_CREDIT));
+  // Unlike `hidden`, this keeps the note's box, which markers avoid before the tiles are read.
+  note.style.visibility = 'hidden';
   let renderCount = 0;
 
   async function findPackagesAtCenter({ packages, zoom }) {
@@ -48,6 +49,9 @@ export function createNoteControl(leafletMap, { readTile }) {
   return {
     inputs: ['viewBounds', 'packages'],
     async render(state) {
+      note.textContent = isBaseTerrainVisible(state.zoom)
+        ? 'Terrain and most water not shown'
+        : 'Terrain and water not shown';
       const renderNumber = ++renderCount;
       const packagesAtCenter = await findPackagesAtCenter(state);
       if (renderNumber !== renderCount) return;
@@ -56,10 +60,8 @@ export function createNoteControl(leafletMap, { readTile }) {
         ({ attribution, name }) => getPlainText(attribution) || name,
       );
       credit.textContent = [...new Set(credits)].join(' · ') || BASE_MAP_CREDIT;
-      note.hidden = state.zoom < MIN_NOTE_ZOOM || packagesAtCenter.some(hasTerrain);
-      note.textContent = isBaseTerrainVisible(state.zoom)
-        ? 'Terrain and most water not shown'
-        : 'Terrain and water not shown';
+      const isNoteVisible = state.zoom >= MIN_NOTE_ZOOM && !packagesAtCenter.some(hasTerrain);
+      note.style.visibility = isNoteVisible ? 'visible' : 'hidden';
     },
   };
 }

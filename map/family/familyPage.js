@@ -1,12 +1,15 @@
 // Entry point of the page that shareView serves at /{token}. Every URL here is relative to that.
 import { SECOND_MS } from '../../functions/contract/time.js';
 import { createMap } from '../createMap.js';
+import { setText } from '../elements.js';
 import './familyPage.css';
 import './memberList.css';
 import { createMemberList } from './memberList.js';
 import { getMemberRow, getMembers, getNotice, getSummary } from './pageState.js';
 import { pollView } from './pollView.js';
-import { setText } from './setText.js';
+
+/** This page has no route, so only the surrounding towns tell a visitor where the hikers are. */
+const REGIONAL_ZOOM = 11;
 
 const getElement = (id) => document.getElementById(id);
 const token = window.location.pathname.split('/').at(-1);
@@ -68,7 +71,10 @@ function updatePage(changes) {
   map.update({ members, timeMs: now, selectedMemberId, focus });
 }
 
-map.update({ units: navigator.language === 'en-US' ? 'imperial' : 'metric' });
+map.update({
+  initialTeamZoom: REGIONAL_ZOOM,
+  units: navigator.language === 'en-US' ? 'imperial' : 'metric',
+});
 setInterval(() => updatePage({}), SECOND_MS);
 pollView(`positions/${token}`, {
   onView: (view) =>

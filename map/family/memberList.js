@@ -1,6 +1,5 @@
 import { getInitials } from '../../shared/domain/format.js';
-import { createElement } from '../elements.js';
-import { setText } from './setText.js';
+import { createElement, setText } from '../elements.js';
 
 function createListItem({ memberId, label }, onSelect) {
   const avatar = createElement('span', 'hiker-avatar', getInitials(label));

@@ -23,8 +23,9 @@ export function describeAlert(alert, { timeMs }) {
     color: isResolved ? colors.secondaryText : openColor,
     isHollow: isResolved,
     isOpenSos: isSos && !isResolved,
-    centeredBoxes: [],
-    displacedBox: { left: -halfWidthPx, top: -15, right: halfWidthPx, bottom: 15 },
+    isPin: true,
+    isOptional: isResolved,
+    boxes: [{ left: -halfWidthPx, top: -15, right: halfWidthPx, bottom: 15 }],
     createMarker: createAlertPin,
   };
 }

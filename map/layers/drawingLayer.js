@@ -50,9 +50,11 @@ export function createDrawingLayer(leafletMap, { onEvent }) {
 
   leafletMap.on('click', ({ latlng }) => {
     if (!isDrawing) return;
-    if (leafletMap.getZoom() < MIN_WAYPOINT_ZOOM)
+    if (leafletMap.getZoom() < MIN_WAYPOINT_ZOOM) {
       leafletMap.setView(latlng, leafletMap.getZoom() + 3);
-    else onEvent({ type: 'pointAdded', point: toPoint(latlng) });
+    } else {
+      onEvent({ type: 'pointAdded', point: toPoint(latlng) });
+    }
   });
 
   return {

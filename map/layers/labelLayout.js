@@ -1,14 +1,17 @@
 // Screen-space layout. A point is { x, y } and a box is { left, top, right, bottom }, in pixels.
+import compact from 'lodash/compact.js';
 import range from 'lodash/range.js';
 
 const CHARACTER_WIDTH_PX = 6.6;
+/** Chinese, Japanese and Korean characters, which are about twice as wide as the others. */
+const WIDE_CHARACTER_PATTERN = /[\u2E80-\uD7AF]/g;
 /** Matches the max-width of `.map-caption`. */
 const MAX_TEXT_WIDTH_PX = 150;
-const ANCHOR_BOX = { left: -4, top: -4, right: 4, bottom: 4 };
-/** An anchor this close to the view box, such as one under a button, still gets its badge. */
-const NEAR_VIEW_BOX = { left: -48, top: -48, right: 48, bottom: 48 };
+export const ANCHOR_BOX = { left: -4, top: -4, right: 4, bottom: 4 };
+/** The badge of an anchor this close to the view is moved into it. */
+const NEAR_VIEW_BOX = { left: -16, top: -16, right: 16, bottom: 16 };
 const NO_OFFSET = { x: 0, y: 0 };
-const RING_RADII_PX = range(36, 240, 12);
+const RING_RADII_PX = range(36, 264, 12);
 const DIRECTION_COUNT = 36;
 /** More displaced badges than this would hide the map. */
 const MAX_DISPLACED_COUNT = 18;
@@ -25,7 +28,8 @@ const DISPLACED_OFFSETS = RING_RADII_PX.flatMap((radiusPx) =>
 );
 
 export function estimateTextWidthPx(text) {
-  return Math.min(text.length * CHARACTER_WIDTH_PX, MAX_TEXT_WIDTH_PX);
+  const columnCount = text.length + (text.match(WIDE_CHARACTER_PATTERN)?.length ?? 0);
+  return Math.min(columnCount * CHARACTER_WIDTH_PX, MAX_TEXT_WIDTH_PX);
 }
 
 export function translateBox({ left, top, right, bottom }, { x, y }) {
@@ -47,52 +51,90 @@ function isBoxInside(inner, outer) {
   );
 }
 
+function getDistancePx(first, second) {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+/** A badge that is nearer to another member's position than to its own would be taken for theirs. */
+function isNearestToOwnAnchor({ anchor }, offset, badges) {
+  const center = { x: anchor.x + offset.x, y: anchor.y + offset.y };
+  const minDistancePx = getDistancePx(center, anchor) - ANCHOR_BOX.right;
+  return badges.every((other) => getDistancePx(center, other.anchor) >= minDistancePx);
+}
+
+/** Lays out every badge at one of its sizes, and reports whether each required one found room. */
+function placeBadges(badges, { viewBox, obstacleBoxes, sizeIndex }) {
+  const anchorBoxes = badges
+    .filter((badge) => !badge.isPin)
+    .map((badge) => ({ ...translateBox(ANCHOR_BOX, badge.anchor), badge }));
+  const occupiedBoxes = [...obstacleBoxes];
+  const getBox = ({ boxes }) => boxes[sizeIndex] ?? boxes.at(-1);
+  const isNearView = ({ anchor }) => overlapsAnyBox(translateBox(NEAR_VIEW_BOX, anchor), [viewBox]);
+  let displacedCount = 0;
+
+  function tryOffsets(badge, { offsets, obstacles, isAcceptable = () => true }) {
+    const box = getBox(badge);
+    const anchoredBox = translateBox(box, badge.anchor);
+    const offset = offsets.find((candidate) => {
+      const candidateBox = translateBox(anchoredBox, candidate);
+      return (
+        isBoxInside(candidateBox, viewBox) &&
+        !overlapsAnyBox(candidateBox, obstacles) &&
+        isAcceptable(candidate)
+      );
+    });
+    if (!offset) return null;
+    occupiedBoxes.push(translateBox(anchoredBox, offset));
+    return { offset, box };
+  }
+
+  function tryCentering(badge) {
+    if (badge.isPin) return null;
+    if (!isNearView(badge)) return { offset: NO_OFFSET, box: getBox(badge) };
+    const otherAnchorBoxes = anchorBoxes.filter((anchorBox) => anchorBox.badge !== badge);
+    return tryOffsets(badge, {
+      offsets: [NO_OFFSET],
+      obstacles: [...occupiedBoxes, ...otherAnchorBoxes],
+    });
+  }
+
+  function tryDisplacing(badge) {
+    if (!isNearView(badge) || displacedCount === MAX_DISPLACED_COUNT) return null;
+    displacedCount += 1;
+    const offsets = compact([badge.previousOffset, ...DISPLACED_OFFSETS]);
+    const obstacles = [...occupiedBoxes, ...anchorBoxes];
+    const isAcceptable = (offset) => isNearestToOwnAnchor(badge, offset, badges);
+    return (
+      tryOffsets(badge, { offsets, obstacles, isAcceptable }) ??
+      tryOffsets(badge, { offsets, obstacles })
+    );
+  }
+
+  const placements = badges
+    .map(tryCentering)
+    .map((placement, index) => placement ?? tryDisplacing(badges[index]));
+  const isComplete = badges.every(
+    (badge, index) => placements[index] || badge.isOptional || !isNearView(badge),
+  );
+  return { placements, isComplete };
+}
+
 /**
- * Places badges so that none covers another badge or a member's position. `badges` is in descending
- * priority. Each has an `anchor` point, the `centeredBoxes` it may take on that anchor (largest
- * first, none for a pin), a `displacedBox`, and optionally a `previousOffset` to keep while it is free.
- * A displaced badge stays inside `viewBox`.
+ * Places badges inside `viewBox` so that none covers another, a member's position or one of
+ * `obstacleBoxes`. `badges` is in descending priority, and each has:
+ *
+ * - `anchor`, its point
+ * - `boxes`, its sizes around that point, largest first. All badges shrink together, and only when
+ *   one that is not `isOptional` would have no room.
+ * - `isPin`, if it must stand beside its anchor
+ * - `previousOffset`, which it keeps while that is free
  *
  * Returns `{ offset, box }` for each badge, both relative, or null where there is no room.
  */
-export function layOutBadges(badges, viewBox) {
-  const anchorBoxes = badges
-    .filter((badge) => badge.centeredBoxes.length > 0)
-    .map((badge) => ({ ...translateBox(ANCHOR_BOX, badge.anchor), badge }));
-  const occupiedBoxes = [];
-  let displacedCount = 0;
-
-  function tryCentering(badge) {
-    const otherAnchorBoxes = anchorBoxes.filter((anchorBox) => anchorBox.badge !== badge);
-    const obstacles = [...occupiedBoxes, ...otherAnchorBoxes];
-    const box = badge.centeredBoxes.find(
-      (candidate) => !overlapsAnyBox(translateBox(candidate, badge.anchor), obstacles),
-    );
-    if (!box) return null;
-    occupiedBoxes.push(translateBox(box, badge.anchor));
-    return { offset: NO_OFFSET, box };
+export function layOutBadges(badges, { viewBox, obstacleBoxes }) {
+  const sizeCount = Math.max(...badges.map((badge) => badge.boxes.length));
+  for (let sizeIndex = 0; ; sizeIndex += 1) {
+    const { placements, isComplete } = placeBadges(badges, { viewBox, obstacleBoxes, sizeIndex });
+    if (isComplete || sizeIndex === sizeCount - 1) return placements;
   }
-
-  function tryDisplacing({ anchor, displacedBox, previousOffset }) {
-    if (!overlapsAnyBox(translateBox(NEAR_VIEW_BOX, anchor), [viewBox])) return null;
-    displacedCount += 1;
-    if (displacedCount > MAX_DISPLACED_COUNT) return null;
-
-    const anchoredBox = translateBox(displacedBox, anchor);
-    const obstacles = [...occupiedBoxes, ...anchorBoxes];
-    const isFree = (offset) => {
-      const box = translateBox(anchoredBox, offset);
-      return isBoxInside(box, viewBox) && !overlapsAnyBox(box, obstacles);
-    };
-
-    const offset =
-      previousOffset && isFree(previousOffset) ? previousOffset : DISPLACED_OFFSETS.find(isFree);
-    if (!offset) return null;
-    occupiedBoxes.push(translateBox(anchoredBox, offset));
-    return { offset, box: displacedBox };
-  }
-
-  return badges
-    .map(tryCentering)
-    .map((placement, index) => placement ?? tryDisplacing(badges[index]));
 }

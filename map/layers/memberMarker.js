@@ -8,29 +8,31 @@ import { createElement, setText } from '../elements.js';
 import { createCallout } from './callout.js';
 import { estimateTextWidthPx } from './labelLayout.js';
 
-/** In a larger team, a caption without room for the name shows only the age. */
-const MAX_ALWAYS_NAMED_COUNT = 3;
 /** Matches the max-width of `.member-name`. */
 const MAX_NAME_WIDTH_PX = 76;
 /** A replay shows only ages beyond the reporting interval, because the others would flicker. */
 const MIN_REPLAY_AGE_MS = 3 * MINUTE_MS;
 
-function getBox(captionWidthPx) {
-  const halfWidthPx = Math.max(sizes.touchTarget, captionWidthPx) / 2;
-  return { left: -halfWidthPx, top: -17, right: halfWidthPx, bottom: 35 };
+// These match `.member-marker` and `.member-marker.is-compact`.
+const REGULAR_SIZE = { minWidthPx: sizes.touchTarget, top: -17, bottom: 35 };
+const COMPACT_SIZE = { minWidthPx: 32, top: -14, bottom: 29 };
+
+function getBox({ minWidthPx, top, bottom }, captionWidthPx) {
+  const halfWidthPx = Math.max(minWidthPx, captionWidthPx) / 2;
+  return { left: -halfWidthPx, top, right: halfWidthPx, bottom };
 }
 
 /** Returns what the team layer needs to lay out and draw a member. */
-export function describeMember(member, { timeMs, tracks, selectedMemberId, locatedMembers }) {
+export function describeMember(member, { timeMs, tracks, selectedMemberId }) {
   const name = member.isSelf ? 'You' : member.label;
   const ageMs = timeMs - member.position.recordedAt;
   const age = tracks && ageMs < MIN_REPLAY_AGE_MS ? '' : formatAge(ageMs);
   const ageSuffix = age && ` · ${age}`;
   const isSelected = member.memberId === selectedMemberId;
   const nameWidthPx = Math.min(estimateTextWidthPx(name), MAX_NAME_WIDTH_PX);
-  const namedBox = getBox(nameWidthPx + estimateTextWidthPx(ageSuffix));
-  const isAlwaysNamed = isSelected || locatedMembers.length <= MAX_ALWAYS_NAMED_COUNT;
-  const smallestBox = isAlwaysNamed ? namedBox : getBox(estimateTextWidthPx(age));
+  const namedBox = getBox(REGULAR_SIZE, nameWidthPx + estimateTextWidthPx(ageSuffix));
+  const unnamedBox = getBox(REGULAR_SIZE, estimateTextWidthPx(age));
+  const compactBox = getBox(COMPACT_SIZE, estimateTextWidthPx(age));
   return {
     ...member,
     key: `member:${member.memberId}`,
@@ -42,8 +44,8 @@ export function describeMember(member, { timeMs, tracks, selectedMemberId, locat
     isSelected,
     isHollow: isStale(member.position, timeMs),
     namedBox,
-    centeredBoxes: [namedBox, smallestBox],
-    displacedBox: smallestBox,
+    compactBox,
+    boxes: isSelected ? [namedBox] : [namedBox, unnamedBox, compactBox],
     createMarker: createMemberMarker,
   };
 }
@@ -69,6 +71,7 @@ function createMemberMarker(leafletMap, { onClick }) {
       setText(disc, getInitials(label));
       setText(nameText, hasName ? name : '');
       setText(ageText, hasName ? badge.ageSuffix : badge.age);
+      button.classList.toggle('is-compact', badge.placement?.box === badge.compactBox);
       button.classList.toggle('is-self', Boolean(badge.isSelf));
       button.setAttribute(
         'aria-label',

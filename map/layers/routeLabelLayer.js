@@ -2,6 +2,7 @@ import { mdiFlagVariant, mdiPlay } from '@mdi/js';
 import * as L from 'leaflet';
 import memoize from 'lodash/memoize.js';
 
+import { getDistanceM } from '../../shared/domain/geo.js';
 import { createElement, createElementMarker, createIcon } from '../elements.js';
 import { toLatLng } from '../latLng.js';
 import { getDistanceMarkStep, getMetersPerPixel } from '../scale.js';
@@ -9,8 +10,15 @@ import { estimateTextWidthPx, overlapsAnyBox, translateBox } from './labelLayout
 import { getDistanceLabels, getEndLabels, getWaypointLabels } from './routeLabels.js';
 
 const ICON_PATHS = { start: mdiPlay, finish: mdiFlagVariant };
+/** Matches the size of `.route-symbol`. */
+const END_SYMBOL_BOX = { left: -11, top: -11, right: 11, bottom: 11 };
 const MIN_DISTANCE_MARK_SPACING_PX = 90;
 const MIN_LABELED_ROUTE_LENGTH_PX = 80;
+
+/** The ends of a route of separate segments can be farther apart than its length. */
+function getExtentM({ lengthM, points }) {
+  return Math.max(lengthM, getDistanceM(points[0], points.at(-1)));
+}
 
 function createLabelElement({ kind, text }) {
   const symbol = createElement('span', 'route-symbol');
@@ -39,7 +47,7 @@ export function createRouteLabelLayer(leafletMap) {
     markers.clearLayers();
     placedLabels = [];
     const metersPerPixel = getMetersPerPixel(leafletMap.getCenter().lat, zoom);
-    if (!route || route.lengthM / metersPerPixel < MIN_LABELED_ROUTE_LENGTH_PX) return;
+    if (!route || getExtentM(route) / metersPerPixel < MIN_LABELED_ROUTE_LENGTH_PX) return;
 
     if (route !== labeledRoute) {
       labeledRoute = route;
@@ -61,13 +69,21 @@ export function createRouteLabelLayer(leafletMap) {
       const element = createLabelElement(label);
       createElementMarker(latLng, element, { pane: 'routeLabels' }).addTo(markers);
       occupiedBoxes.push(box);
-      placedLabels.push({ text: label.text, latLng, element });
+      placedLabels.push({ ...label, latLng, element });
     }
   }
 
   return {
     inputs: ['route', 'units', 'viewBounds'],
     render,
+
+    getEndSymbolBoxes() {
+      return placedLabels
+        .filter(({ kind }) => kind in ICON_PATHS)
+        .map(({ latLng }) =>
+          translateBox(END_SYMBOL_BOX, leafletMap.latLngToContainerPoint(latLng)),
+        );
+    },
 
     hideCaptionsUnder(boxes) {
       for (const label of placedLabels) {

@@ -1,10 +1,8 @@
-import { sizes } from '../../global/theme.js';
+import { getOverlayBoxes } from '../elements.js';
 import { toLatLng } from '../latLng.js';
 import { describeAlert } from './alertPin.js';
-import { layOutBadges, translateBox } from './labelLayout.js';
+import { ANCHOR_BOX, layOutBadges, translateBox } from './labelLayout.js';
 import { describeMember } from './memberMarker.js';
-
-const NOTE_HEIGHT_PX = 23;
 
 /** Returns the members and the alert pins, those that must not be crowded out first. */
 function getBadges(state) {
@@ -28,29 +26,26 @@ function getBadges(state) {
   return [...new Set(groups.flat())];
 }
 
-/**
- * Member markers and alert pins, laid out together so that none hides another. `onLayout` receives
- * the boxes that they cover.
- */
-export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
+/** Member markers and alert pins. None covers another, a control, the start or the finish. */
+export function createTeamLayer(leafletMap, { routeLabelLayer, onEvent }) {
   let entriesByKey = new Map();
 
-  function render(state) {
+  function render(state, changedKeys) {
+    const getPreviousOffset = ({ key }) =>
+      changedKeys.includes('zoom') ? null : entriesByKey.get(key)?.offset;
     const badges = getBadges(state).map((badge) => {
       const latLng = toLatLng(badge.point, state.referenceLon);
       const anchor = leafletMap.latLngToContainerPoint(latLng);
-      return { ...badge, latLng, anchor, previousOffset: entriesByKey.get(badge.key)?.offset };
+      return { ...badge, latLng, anchor, previousOffset: getPreviousOffset(badge) };
     });
     const size = leafletMap.getSize();
-    // Displaced markers keep clear of the terrain note, the buttons and the credit line.
+    const overlayBoxes = getOverlayBoxes(leafletMap);
     const placements = layOutBadges(badges, {
-      left: 0,
-      top: NOTE_HEIGHT_PX,
-      right: size.x - sizes.touchTarget,
-      bottom: size.y - NOTE_HEIGHT_PX,
+      viewBox: { left: 0, top: 0, right: size.x, bottom: size.y },
+      obstacleBoxes: [...overlayBoxes, ...routeLabelLayer.getEndSymbolBoxes()],
     });
 
-    const coveredBoxes = [];
+    const coveredBoxes = badges.map(({ anchor }) => translateBox(ANCHOR_BOX, anchor));
     const previousEntriesByKey = entriesByKey;
     entriesByKey = new Map();
     badges.forEach((badge, index) => {
@@ -61,17 +56,18 @@ export function createTeamLayer(leafletMap, { onEvent, onLayout }) {
       const placement = placements[index];
       marker.render({ ...badge, placement });
       entriesByKey.set(badge.key, { marker, offset: placement?.offset });
-      if (placement)
+      if (placement) {
         coveredBoxes.push(translateBox(placement.box, badge.anchor.add(placement.offset)));
+      }
     });
-    onLayout(coveredBoxes);
+    routeLabelLayer.hideCaptionsUnder([...coveredBoxes, ...overlayBoxes]);
     previousEntriesByKey.forEach(({ marker }, key) => {
       if (!entriesByKey.has(key)) marker.remove();
     });
   }
 
   return {
-    inputs: ['locatedMembers', 'alerts', 'timeMs', 'selectedMemberId', 'viewBounds'],
+    inputs: ['locatedMembers', 'alerts', 'route', 'timeMs', 'selectedMemberId', 'viewBounds'],
     render,
   };
 }

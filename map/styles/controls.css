@@ -1,8 +1,4 @@
-.map-buttons,
-.north-mark,
-.scale-bar,
-.terrain-note,
-.map-credit {
+.map-overlay {
   position: absolute;
   z-index: 800;
   box-sizing: border-box;
@@ -44,9 +40,9 @@
   margin-bottom: 8px;
 }
 
-/* A small map has no room for these. Pinch, double tap, wheel and keyboard still zoom it. */
+/* A small map has no room for every button. Pinch, double tap, wheel and keyboard still zoom it. */
 @container (max-height: 380px) {
-  .map:not(.is-drawing) .zoom-buttons {
+  .map-buttons.is-long .zoom-buttons {
     display: none;
   }
 }

@@ -139,6 +139,20 @@
   background: rgb(255 255 255 / 90%);
 }
 
+.member-marker.is-compact {
+  top: -13px;
+  left: -16px;
+  width: 32px;
+  min-height: 42px;
+}
+
+.is-compact .member-disc {
+  width: 26px;
+  height: 26px;
+  margin-bottom: -2px;
+  border-width: 1.5px;
+}
+
 .member-name {
   max-width: 76px;
   overflow: hidden;

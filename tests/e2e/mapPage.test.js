@@ -16,9 +16,13 @@ function createMember(label, position = createPosition()) {
   return { memberId: label, label, color: '#3D4FE6', position };
 }
 
-test('lets each of twelve members in one spot be selected', async () => {
+test.each([
+  { width: 390, height: 340 },
+  { width: 320, height: 220 },
+])('lets each of twelve members in one spot be selected at $width by $height', async (size) => {
   const labels = [...'ABCDEFGHIJKL'].map((letter) => `Hiker ${letter}`);
   const map = await openMapPage({ members: labels.map((label) => createMember(label)) });
+  await map.page.setViewportSize(size);
 
   for (const label of labels) await map.getButton(label).click();
 
@@ -26,8 +30,40 @@ test('lets each of twelve members in one spot be selected', async () => {
   expect(events.map(({ memberId }) => memberId)).toEqual(labels);
 });
 
+test('shows the name and age of each of four members in one spot', async () => {
+  const members = ['Ana', 'Ben', 'Chloe', 'Dev'].map((label) => createMember(label));
+
+  const { page } = await openMapPage({ members, timeMs: START_MS + MINUTE_MS });
+
+  expect(await page.locator('.member-marker .map-caption').allTextContents()).toEqual([
+    'Ana · 1 min',
+    'Ben · 1 min',
+    'Chloe · 1 min',
+    'Dev · 1 min',
+  ]);
+});
+
+test('keeps a marker that is just north of the start above its symbol', async () => {
+  const route = createRoute([{ eastM: 0 }, { eastM: 3000 }]);
+  const members = [createMember('Ben', createPosition({ northM: 150 }))];
+
+  const map = await openMapPage({ route, members });
+
+  const markerBox = await map.getButton('Ben').boundingBox();
+  const startBox = await map.page.locator('.is-start .route-symbol').boundingBox();
+  expect(markerBox.y + markerBox.height).toBeLessThan(startBox.y);
+});
+
+test('opens on the team at hiking scale, however long the route is', async () => {
+  const route = createRoute([{ eastM: 0 }, { eastM: 200_000 }]);
+
+  const { page } = await openMapPage({ route, members: [createMember('Ana')] });
+
+  expect(await page.locator('.scale-bar').textContent()).toBe('500 m');
+});
+
 test('shows HTML in member and waypoint names as text', async () => {
-  const waypoints = [createPoint({ eastM: 1500, name: HTML_NAME })];
+  const waypoints = [createPoint({ eastM: 800, name: HTML_NAME })];
   const route = { ...createRoute([{ eastM: 0 }, { eastM: 3000 }]), waypoints };
 
   const { page } = await openMapPage({ route, members: [createMember(HTML_NAME)] });
@@ -54,7 +90,7 @@ test('keeps a member in view until the user moves the map', async () => {
 });
 
 test('does not move a map that the user has panned', async () => {
-  const members = [createMember('Ana'), createMember('Ben', createPosition({ eastM: 400 }))];
+  const members = [createMember('Ana'), createMember('Ben', createPosition({ eastM: 800 }))];
   const map = await openMapPage({ members });
   await map.dragPointer({ x: 200, y: 60 }, { x: 240, y: 90 });
   const boxAfterPan = await map.getButton('Ana').boundingBox();
