@@ -2,8 +2,11 @@ import { Modal } from 'react-native';
 
 import { FormScreen } from '../ui/FormScreen.js';
 
-/** Covers the screen while it is mounted. `children` fill the space below the header. */
-export function FullScreenModal({ title, onClose, children }) {
+/**
+ * Covers the screen while it is mounted. `children` fill the space below the header, and `overlay`
+ * lies above both.
+ */
+export function FullScreenModal({ title, onClose, overlay, children }) {
   return (
     <Modal
       statusBarTranslucent
@@ -15,6 +18,7 @@ export function FullScreenModal({ title, onClose, children }) {
       <FormScreen title={title} onClose={onClose} isScrollable={false}>
         {children}
       </FormScreen>
+      {overlay}
     </Modal>
   );
 }

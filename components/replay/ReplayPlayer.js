@@ -5,6 +5,7 @@ import { colors, spacing } from '../../global/theme.js';
 import { getAlertPosition } from '../../shared/domain/alertDetails.js';
 import { getTrackPositionAt } from '../../shared/domain/track.js';
 import { TripMap } from '../map/TripMap.js';
+import { useMapFocus } from '../map/useMapFocus.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { PlaybackControls } from './PlaybackControls.js';
@@ -18,13 +19,15 @@ export function ReplayPlayer({ trip, replay }) {
   const playback = usePlayback(replay);
   const { timeMs, seekTo } = playback;
   const [selectedMemberId, setSelectedMemberId] = useState(null);
-  const [focus, setFocus] = useState(null);
+  const { focus, focusPoint } = useMapFocus();
 
-  const showOnMap = useCallback((memberId, point) => {
-    setSelectedMemberId(memberId);
-    if (!point) return;
-    setFocus((previous) => ({ key: (previous?.key ?? 0) + 1, lat: point.lat, lon: point.lon }));
-  }, []);
+  const showOnMap = useCallback(
+    (memberId, point) => {
+      setSelectedMemberId(memberId);
+      if (point) focusPoint(point);
+    },
+    [focusPoint],
+  );
 
   const showEvent = useCallback(
     ({ occurredAt, alert }) => {

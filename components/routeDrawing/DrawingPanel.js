@@ -2,7 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServiceState } from '../../global/servicesContext.js';
-import { spacing } from '../../global/theme.js';
+import { sizes, spacing } from '../../global/theme.js';
 import { getLongLines } from '../../shared/domain/drawnRoute.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
 import { formatCount, formatDistance } from '../../shared/domain/format.js';
@@ -51,8 +51,12 @@ export function DrawingPanel({ drawing, locateAction, onSearch, onDone, style })
       </ScrollView>
       <View style={styles.footer}>
         <View accessible aria-live="polite">
-          <Text variant="largeNumber">{formatDistance(lengthM, units)}</Text>
-          <Text variant="metadata">{formatCount(drawing.points.length, 'waypoint')}</Text>
+          <Text variant="largeNumber" maxFontSizeMultiplier={sizes.maxChromeFontScale}>
+            {formatDistance(lengthM, units)}
+          </Text>
+          <Text variant="metadata" maxFontSizeMultiplier={sizes.maxChromeFontScale}>
+            {formatCount(drawing.points.length, 'waypoint')}
+          </Text>
         </View>
         <Button
           label="Use this route"

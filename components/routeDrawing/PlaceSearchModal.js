@@ -6,6 +6,7 @@ import { layouts, spacing } from '../../global/theme.js';
 import { parseCoordinates } from '../../shared/domain/coordinates.js';
 import { formatCoordinates } from '../../shared/domain/format.js';
 import { FullScreenModal } from '../map/FullScreenModal.js';
+import { joinDetails } from '../trips/tripText.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { TextField } from '../ui/TextField.js';
@@ -16,7 +17,19 @@ const MAX_QUERY_LENGTH = 500;
 function getNoResultMessage(query, { hasFailed }) {
   if (hasFailed) return 'The place search is not available. Enter coordinates instead.';
   if (/\d/.test(query)) return 'Enter latitude, then longitude, such as 46.67492, 8.00321.';
+  if (!/[a-z]/i.test(query)) return 'Towns are listed in Latin letters, such as Kyoto or Sofia.';
   return 'No town or village found. Peaks and trails are not listed, so try the nearest town.';
+}
+
+/** Adds the coordinates when the name and the region alone do not identify `place`. */
+function getPlaceSubtitle(place, places) {
+  const isAmbiguous = places.some(
+    (other) => other !== place && other.name === place.name && other.region === place.region,
+  );
+  return joinDetails(
+    place.region,
+    isAmbiguous && `${place.lat.toFixed(2)}, ${place.lon.toFixed(2)}`,
+  );
 }
 
 export function PlaceSearchModal({ onShowPoint, onAddPoint, onClose }) {
@@ -67,7 +80,7 @@ export function PlaceSearchModal({ onShowPoint, onAddPoint, onClose }) {
                 key={index}
                 icon="map-marker-outline"
                 title={place.name}
-                subtitle={place.region}
+                subtitle={getPlaceSubtitle(place, search.places)}
                 onPress={() => onShowPoint(place)}
               />
             ))}

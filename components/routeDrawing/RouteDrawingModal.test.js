@@ -119,6 +119,47 @@ test('asks before discarding waypoints', async () => {
 
   await pressButton('Close');
 
-  expect(screen.getByRole('heading', { name: 'Discard this route?' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('continues with the waypoints of the route that it returned', async () => {
+  const { onDone } = await renderModal();
+  await tapMap([0, 300]);
+  await pressButton('Use this route');
+  const [[route]] = onDone.mock.calls;
+  screen.rerender(<RouteDrawingModal isVisible={false} route={route} />);
+
+  await screen.rerenderAsync(<RouteDrawingModal isVisible route={route} />);
+
+  expect(screen.getByText('2 waypoints')).toBeOnTheScreen();
+});
+
+test('starts empty after its route was removed from the form', async () => {
+  await renderModal();
+  await tapMap([0, 300]);
+  await pressButton('Use this route');
+  screen.rerender(<RouteDrawingModal isVisible={false} route={null} />);
+
+  await screen.rerenderAsync(<RouteDrawingModal isVisible route={null} />);
+
+  expect(screen.getByText('0 waypoints')).toBeOnTheScreen();
+});
+
+test('distinguishes places of the same name and region by their coordinates', async () => {
+  await renderModal();
+  await pressButton('Search');
+
+  await fillField('Town or coordinates', 'San Jose Philippines');
+
+  expect(await screen.findByText('Philippines · 12.35, 121.07')).toBeOnTheScreen();
+});
+
+test('says that place names are in Latin letters', async () => {
+  await renderModal();
+  await pressButton('Search');
+
+  await fillField('Town or coordinates', 'Москва');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/listed in Latin letters/);
 });

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useNow } from '../../global/useNow.js';
-import { createDrawnRoute } from '../../shared/domain/route.js';
 import { FullScreenModal } from '../map/FullScreenModal.js';
 import { MapView } from '../map/MapView.js';
-import { ConfirmPanel } from '../ui/ConfirmPanel.js';
+import { useMapFocus } from '../map/useMapFocus.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 import { useIsWide } from '../ui/useIsWide.js';
+import { DiscardPanel } from './DiscardPanel.js';
 import { DrawingPanel } from './DrawingPanel.js';
 import { PlaceSearchModal } from './PlaceSearchModal.js';
 import { useDrawnPoints } from './useDrawnPoints.js';
@@ -15,16 +15,17 @@ import { useOwnMarker } from './useOwnMarker.js';
 
 const DRAWING_ZOOM = 15;
 
-export function RouteEditor({ onDone, onClose }) {
+/** `onDone` receives the waypoints. */
+export function RouteEditor({ initialPoints, onDone, onClose }) {
   const isWide = useIsWide();
   const timeMs = useNow();
-  const drawing = useDrawnPoints();
+  const drawing = useDrawnPoints(initialPoints);
   const { ownMember, requestOwnFix } = useOwnMarker();
-  const [focus, setFocus] = useState(null);
+  const { focus, focusPoint } = useMapFocus(initialPoints.at(-1));
   const [openDialog, setOpenDialog] = useState(null);
 
-  function showPoint({ lat, lon }) {
-    setFocus((current) => ({ key: (current?.key ?? 0) + 1, lat, lon, zoom: DRAWING_ZOOM }));
+  function showPoint(point) {
+    focusPoint(point, DRAWING_ZOOM);
     setOpenDialog(null);
   }
 
@@ -45,10 +46,22 @@ export function RouteEditor({ onDone, onClose }) {
     if (type === 'pointMoved') drawing.movePoint(index, point);
   }
 
+  function requestClose() {
+    // Android's back button also arrives here while the discard panel is open.
+    if (openDialog) setOpenDialog(null);
+    else if (drawing.canUndo) setOpenDialog('discard');
+    else onClose();
+  }
+
   return (
     <FullScreenModal
       title="Draw route"
-      onClose={() => (drawing.points.length > 0 ? setOpenDialog('discard') : onClose())}
+      onClose={requestClose}
+      overlay={
+        openDialog === 'discard' && (
+          <DiscardPanel onDiscard={onClose} onCancel={() => setOpenDialog(null)} />
+        )
+      }
     >
       <View style={[styles.pane, isWide && styles.wideLayout]}>
         <MapView
@@ -60,7 +73,7 @@ export function RouteEditor({ onDone, onClose }) {
           drawing={drawing}
           locateAction={locateAction}
           onSearch={() => setOpenDialog('search')}
-          onDone={() => onDone(createDrawnRoute(drawing.points))}
+          onDone={() => onDone(drawing.points)}
           style={isWide ? styles.pane : styles.bottomPanel}
         />
       </View>
@@ -71,16 +84,6 @@ export function RouteEditor({ onDone, onClose }) {
           onClose={() => setOpenDialog(null)}
         />
       )}
-      <ConfirmPanel
-        isVisible={openDialog === 'discard'}
-        title="Discard this route?"
-        message="The waypoints you placed will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep drawing"
-        isDestructive
-        onConfirm={onClose}
-        onCancel={() => setOpenDialog(null)}
-      />
     </FullScreenModal>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 /** The waypoints of a route being drawn. Every addition and move can be undone. */
-export function useDrawnPoints() {
-  const [versions, setVersions] = useState([[]]);
+export function useDrawnPoints(initialPoints) {
+  const [versions, setVersions] = useState([initialPoints]);
 
   function addVersion(getNextPoints) {
     setVersions((current) => [...current, getNextPoints(current.at(-1))]);

@@ -21,8 +21,9 @@ export function useOwnMarker() {
       throw new UserError('Location is off for Trailkin. Search for a place instead.');
     }
     const currentFix = await device.getCurrentFix();
-    if (!currentFix)
+    if (!currentFix) {
       throw new UserError('Your position was not found. Search for a place instead.');
+    }
     setFix(currentFix);
     return currentFix;
   }
