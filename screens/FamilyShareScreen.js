@@ -13,7 +13,6 @@ export function FamilyShareScreen({ navigation, route }) {
 
   return (
     <PlusGate isExempt={hasActiveLink || hadActiveLink}>
-      {' '}
       <Screen
         title="Family Share"
         subtitle={selectedTrip?.name}

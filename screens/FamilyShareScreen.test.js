@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { HOUR_MS, MAX_DATE_MS } from '../functions/contract/time.js';
+import { DAY_MS, HOUR_MS, MAX_DATE_MS } from '../functions/contract/time.js';
 import { createTripSettings } from '../tests/support/createGroup.js';
 import { createSharingGroup } from '../tests/support/createSharingGroup.js';
 import { renderApp } from '../tests/support/renderApp.js';
@@ -29,6 +29,18 @@ test('creates a link with the chosen expiry', async () => {
   await pressButton('Create link');
 
   expect([...linksById.values()]).toMatchObject([{ expiresAt: clock.now() + 12 * HOUR_MS }]);
+});
+
+test('warns about an expiry that precedes the planned start', async () => {
+  const draftId = await organizer.services.organizer.createTrip({
+    settings: createTripSettings({ plannedStart: clock.now() + DAY_MS }),
+    route: null,
+  });
+  await renderApp(organizer, { routeName: 'FamilyShare', params: { tripId: draftId } });
+
+  await pressByRole('radio', '12 h');
+
+  expect(screen.getByText(/would stop before the trip starts/)).toBeOnTheScreen();
 });
 
 test('does not list an expired link', async () => {

@@ -2,10 +2,12 @@ import { useState } from 'react';
 
 import { DAY_MS, HOUR_MS } from '../../functions/contract/time.js';
 import { useServices } from '../../global/servicesContext.js';
+import { useNow } from '../../global/useNow.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { FieldError } from '../ui/FieldError.js';
+import { Notice } from '../ui/Notice.js';
 import { SegmentedControl } from '../ui/SegmentedControl.js';
 import { Text } from '../ui/Text.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
@@ -16,10 +18,13 @@ const DURATION_OPTIONS = [
   { value: 3 * DAY_MS, label: '3 days' },
 ];
 
-export function NewLinkForm({ tripId }) {
+export function NewLinkForm({ trip }) {
   const { shareLinks } = useServices();
+  const now = useNow();
   const [durationMs, setDurationMs] = useState(null);
-  const creation = useAsyncAction(() => shareLinks.createLink(tripId, durationMs));
+  const creation = useAsyncAction(() => shareLinks.createLink(trip.id, durationMs));
+  const expiresBeforeStart =
+    durationMs !== null && trip.state === 'draft' && now + durationMs <= trip.plannedStart;
 
   return (
     <Card isPadded>
@@ -33,6 +38,12 @@ export function NewLinkForm({ tripId }) {
       <Text variant="metadata">
         Every link stops 24 hours after the trip ends, or when you revoke it.
       </Text>
+      {expiresBeforeStart && (
+        <Notice
+          tone="warning"
+          message="The time counts from now, so this link would stop before the trip starts."
+        />
+      )}
       <Button
         label="Create link"
         icon="link-variant-plus"

@@ -13,13 +13,9 @@ export function TripShareLinks({ trip }) {
 
   const newLinkColumn = (
     <>
-      <Notice
-        icon="eye-outline"
-        message="Anyone with a link sees the trip’s name and each hiker’s name and latest position. They do not see alerts or an SOS. Your teammates see that the trip is shared."
-      />
       <Section title="New link">
         {isPaid ? (
-          <NewLinkForm tripId={trip.id} />
+          <NewLinkForm trip={trip} />
         ) : (
           <Notice
             tone="neutral"
@@ -30,6 +26,10 @@ export function TripShareLinks({ trip }) {
           />
         )}
       </Section>
+      <Notice
+        icon="eye-outline"
+        message="Anyone with a link sees the trip’s name and each hiker’s name and latest position. They do not see alerts or an SOS. Your teammates see that the trip is shared."
+      />
     </>
   );
   const activeLinksColumn = (
@@ -38,5 +38,5 @@ export function TripShareLinks({ trip }) {
     </Section>
   );
 
-  return <Columns first={newLinkColumn} second={activeLinksColumn} />;
+  return <Columns first={activeLinksColumn} second={newLinkColumn} />;
 }

@@ -1,4 +1,5 @@
 import { Button } from '../ui/Button.js';
+import { Columns } from '../ui/Columns.js';
 import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { PackageList } from './PackageList.js';
@@ -8,15 +9,20 @@ export function LockedMaps({ onUnlock, onBack }) {
     <Screen
       title="Offline maps"
       onBack={onBack}
+      isFullWidth
       footer={<Button label="Unlock with Trailkin Plus" onPress={onUnlock} />}
     >
-      <Notice
-        tone="warning"
-        icon="lock"
-        title="Your maps are locked"
-        message="They stay on this phone, and appear on the map again once Trailkin Plus is active."
+      <Columns
+        first={
+          <Notice
+            tone="warning"
+            icon="lock"
+            title="Your maps are locked"
+            message="They stay on this phone, and appear on the map again once Trailkin Plus is active."
+          />
+        }
+        second={<PackageList onUnlock={onUnlock} />}
       />
-      <PackageList onUnlock={onUnlock} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy.js';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { usePlatform } from '../../global/platformContext.js';
 import { useServices, useServiceState } from '../../global/servicesContext.js';
@@ -7,8 +7,9 @@ import { getUserMessage } from '../../shared/domain/errors.js';
 import { formatBytes, formatCount } from '../../shared/domain/format.js';
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
+import { Columns } from '../ui/Columns.js';
 import { EmptyState } from '../ui/EmptyState.js';
-import { Notice } from '../ui/Notice.js';
+import { FieldError } from '../ui/FieldError.js';
 import { Screen } from '../ui/Screen.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 import { DownloadPanel } from './DownloadPanel.js';
@@ -31,6 +32,9 @@ export function OfflineMaps({ onBack }) {
   const addition = useAsyncAction((addPackage) => addPackage());
   const error = addition.error ?? transferError;
 
+  // An error that the user has seen does not return with the screen.
+  useEffect(() => mapPackages.clearTransferError, [mapPackages]);
+
   async function importFile() {
     const pickedFile = await platform.pickFile();
     if (pickedFile) await mapPackages.importPackage(pickedFile);
@@ -43,7 +47,7 @@ export function OfflineMaps({ onBack }) {
 
   const footer = (
     <>
-      {error && <Notice tone="danger" message={getUserMessage(error)} />}
+      <FieldError message={error && getUserMessage(error)} />
       <ButtonRow>
         <Button
           icon="file-import-outline"
@@ -63,17 +67,30 @@ export function OfflineMaps({ onBack }) {
   );
 
   return (
-    <Screen title="Offline maps" subtitle={getSubtitle(packages)} onBack={onBack} footer={footer}>
-      <TransferStatus />
-      {packages.length === 0 && !hasTransfer && (
+    <Screen
+      title="Offline maps"
+      subtitle={getSubtitle(packages)}
+      onBack={onBack}
+      footer={footer}
+      isFullWidth
+    >
+      {packages.length === 0 && !hasTransfer ? (
         <EmptyState
           icon="map-outline"
           title="No offline maps yet"
-          message="Add an MBTiles file of your hiking area to see its paths, water and terrain. Raster and vector maps both work."
+          message="Add an MBTiles file of your hiking area to see its paths, water and terrain. Map publishers offer them, and Mobile Atlas Creator and QGIS make them."
+        />
+      ) : (
+        <Columns
+          first={
+            <>
+              <TransferStatus />
+              <PackageList />
+            </>
+          }
+          second={<TripCoverageList />}
         />
       )}
-      <PackageList />
-      {packages.length > 0 && <TripCoverageList />}
       <DownloadPanel
         isVisible={isDownloadPanelVisible}
         onSubmit={startDownload}

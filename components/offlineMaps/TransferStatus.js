@@ -26,7 +26,6 @@ export function TransferStatus() {
         <Text variant="label" numberOfLines={2} style={styles.fileName}>
           {transfer.fileName || 'Map package'}
         </Text>
-
         <Button variant="text" label="Cancel" onPress={mapPackages.cancelTransfer} />
       </View>
       {transfer.totalBytes > 0 && (
@@ -44,5 +43,5 @@ export function TransferStatus() {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  fileName: { flex: 1 },
+  fileName: { flex: 1, minWidth: 0 },
 });

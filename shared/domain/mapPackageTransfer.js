@@ -8,13 +8,13 @@ const EXTENSION_PATTERN = /\.mbtiles$/i;
 const FULL_DISK_PATTERN = /ENOSPC|no space left|enough space|disk is full/i;
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
-export function checkFreeSpace({ sizeBytes, freeBytes }) {
+/** Returns null if a file of `sizeBytes` fits. */
+export function getFreeSpaceError({ sizeBytes, freeBytes }) {
   const missingBytes = sizeBytes + RESERVED_BYTES - freeBytes;
-  if (missingBytes > 0) {
-    throw new UserError(
-      `Not enough storage on this phone. Free up ${formatBytes(missingBytes)} and try again.`,
-    );
-  }
+  if (missingBytes <= 0) return null;
+  return new UserError(
+    `Not enough storage on this phone. Free up ${formatBytes(missingBytes)} and try again.`,
+  );
 }
 
 /** Returns a URL object. A link without a scheme gets https. */

@@ -6,11 +6,8 @@ import {
   insertMapPackage,
   listMapPackages,
 } from '../../data/mapPackageRepository.js';
-import { ensureTileIndex, readPackageMetadata } from '../../data/mbtiles.js';
 import { UserError } from '../../domain/errors.js';
-import { createIncompatiblePackageError } from '../../domain/mapPackage.js';
 import {
-  checkFreeSpace,
   getPackageName,
   getUrlFileName,
   parsePackageUrl,
@@ -18,6 +15,7 @@ import {
 } from '../../domain/mapPackageTransfer.js';
 import { coalesceTask, logError } from '../tasks.js';
 import { getRouteRevisionsByTripId, isTripCovered } from './mapCoverage.js';
+import { inspectPackageFile, writePackageFile } from './mapPackageFile.js';
 
 /**
  * Imports, downloads and deletes map packages, and hands them to `tiles` while the user is paid.
@@ -65,51 +63,15 @@ export function createMapPackageService({
     }
   }
 
-  async function inspectFile(packageId) {
-    const sizeBytes = await mapFiles.getPackageSizeBytes(packageId);
-    const database = await mapFiles.openPackage(packageId).catch((error) => {
-      throw createIncompatiblePackageError(error);
-    });
-    try {
-      const metadata = await readPackageMetadata(database);
-      if (sizeBytes < metadata.sizeBytes) throw createIncompatiblePackageError();
-      await ensureTileIndex(database);
-      return metadata;
-    } finally {
-      await database.closeAsync();
-    }
-  }
-
-  /** Aborts `writeFile` as soon as its announced or written size exceeds the free space. */
-  async function writeFileWithinFreeSpace({ packageId, writeFile, controller }) {
-    const freeBytes = await mapFiles.getFreeBytes();
-    checkFreeSpace({ sizeBytes: store.getState().transfer.totalBytes, freeBytes });
-    let freeSpaceError = null;
-
-    function onProgress({ bytesWritten, totalBytes }) {
-      if (controller.signal.aborted) return;
-      store.setState(({ transfer }) => ({ transfer: { ...transfer, bytesWritten, totalBytes } }));
-      try {
-        checkFreeSpace({ sizeBytes: Math.max(bytesWritten, totalBytes), freeBytes });
-      } catch (error) {
-        freeSpaceError = error;
-        controller.abort();
-      }
-    }
-
-    try {
-      await writeFile(packageId, { onProgress, signal: controller.signal });
-    } catch (error) {
-      throw freeSpaceError ?? error;
-    }
-    if (freeSpaceError) throw freeSpaceError;
+  function publishProgress({ bytesWritten, totalBytes }) {
+    store.setState(({ transfer }) => ({ transfer: { ...transfer, bytesWritten, totalBytes } }));
   }
 
   async function runTransfer(transfer) {
     const { packageId, fileName, url } = transfer;
     try {
-      await writeFileWithinFreeSpace(transfer);
-      const metadata = await inspectFile(packageId);
+      await writePackageFile(mapFiles, transfer, publishProgress);
+      const metadata = await inspectPackageFile(mapFiles, packageId);
       if (transfer.isCancelled) throw new Error('The transfer was cancelled');
       const name = getPackageName({ fileName, declaredName: metadata.name });
       await storage.write((database) =>
@@ -137,7 +99,14 @@ export function createMapPackageService({
       transferError: null,
     });
     const controller = new AbortController();
-    activeTransfer = { packageId: random.createUuid(), fileName, url, writeFile, controller };
+    activeTransfer = {
+      packageId: random.createUuid(),
+      fileName,
+      url,
+      totalBytes,
+      writeFile,
+      controller,
+    };
     activeTransfer.promise = runTransfer(activeTransfer);
     try {
       await activeTransfer.promise;
@@ -157,6 +126,7 @@ export function createMapPackageService({
   return {
     store,
     cancelTransfer,
+    clearTransferError: () => store.setState({ transferError: null }),
 
     async load() {
       await loadPackages();
