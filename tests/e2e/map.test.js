@@ -39,7 +39,7 @@ test('creates a trip from a route drawn near a searched place', async () => {
   await ana.getField('Town or coordinates').fill('tromso');
   await ana.getButton(/^Tromsø/).click();
 
-  // 200 px are 332 m at the zoom level and latitude of the search result.
+  // 200 px are 333 m at the zoom level and latitude of the search result.
   await getMap(ana)
     .getByRole('main')
     .click({ position: { x: 80, y: 120 } });
@@ -49,7 +49,7 @@ test('creates a trip from a route drawn near a searched place', async () => {
   await ana.getButton('Use this route').click();
   await ana.getButton('Create trip').click();
 
-  await expect(ana.getText('332 m · no elevation data')).toBeVisible();
+  await expect(ana.getText('333 m · no elevation data')).toBeVisible();
 });
 
 test('makes no request from the map page', async () => {

@@ -30,25 +30,17 @@ test('Offline maps shows the paywall to an unpaid member of an active trip', asy
   await expect(phone.getButton(/^Subscribe/)).toBeVisible();
 });
 
-test('buying lifetime unlocks every paid feature', async () => {
+test('buying lifetime unlocks every paid feature, and so does Restore on a fresh install', async () => {
   const phone = await createPhone({ displayName: 'Ana' });
   await openPaywall(phone);
-
   await phone.page.getByRole('radio', { name: 'Lifetime' }).click();
   await phone.getButton(/^Buy lifetime/).click();
   await phone.getButton('Done').click();
-
   await expectFeaturesToOpen(phone);
-});
 
-test('Restore on a fresh install unlocks every paid feature', async () => {
-  const previousInstall = await createPhone({ displayName: 'Ana' });
-  await previousInstall.unlockPlus();
-  const phone = await previousInstall.reinstallApp();
-  await openPaywall(phone);
-
-  await phone.getButton('Restore').click();
-  await phone.getButton('Done').click();
-
-  await expectFeaturesToOpen(phone);
+  const freshInstall = await phone.reinstallApp();
+  await openPaywall(freshInstall);
+  await freshInstall.getButton('Restore').click();
+  await freshInstall.getButton('Done').click();
+  await expectFeaturesToOpen(freshInstall);
 });

@@ -19,7 +19,7 @@ async function recordTrip() {
 
 function getDrawnTrackLengthPx(map) {
   return map
-    .locator('.track-line[stroke-opacity="1"]')
+    .locator('.track-line:not(.is-upcoming)')
     .evaluateAll((paths) => paths.reduce((totalPx, path) => totalPx + path.getTotalLength(), 0));
 }
 
