@@ -1,5 +1,7 @@
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../global/theme.js';
 import { BottomPanel } from './BottomPanel.js';
 import { Button } from './Button.js';
 import { ButtonRow } from './ButtonRow.js';
@@ -9,7 +11,7 @@ import { useIsWide } from './useIsWide.js';
 
 /**
  * Asks before an action that cannot be undone. `error` is the message of a failed attempt.
- * `children` are warnings, which come first so that a short window never scrolls them out of view.
+ * `children` are warnings. The buttons scroll with them, so that none is confirmed unseen.
  */
 export function ConfirmPanel({
   isVisible,
@@ -27,32 +29,28 @@ export function ConfirmPanel({
   const Actions = useIsWide() ? ButtonRow : Fragment;
 
   return (
-    <BottomPanel
-      isVisible={isVisible}
-      title={title}
-      onClose={onCancel}
-      footer={
-        <>
-          <FieldError message={error} />
-          <Actions>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              isLoading={isPending}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel}
-              variant="secondary"
-              isDisabled={isPending}
-              onPress={onCancel}
-            />
-          </Actions>
-        </>
-      }
-    >
+    <BottomPanel isVisible={isVisible} title={title} onClose={onCancel}>
       {children}
       {message ? <Text color="secondaryText">{message}</Text> : null}
+      <View style={styles.actions}>
+        <FieldError message={error} />
+        <Actions>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isPending}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isPending}
+            onPress={onCancel}
+          />
+        </Actions>
+      </View>
     </BottomPanel>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: spacing.sm, marginTop: spacing.xs } });

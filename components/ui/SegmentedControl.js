@@ -38,7 +38,13 @@ export function SegmentedControl({ label, options, value, onChange, isOnBrand = 
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: palette.thumb }]}>
+            <View
+              style={[
+                styles.thumb,
+                isOnBrand && styles.headerThumb,
+                isSelected && { backgroundColor: palette.thumb },
+              ]}
+            >
               <Text
                 variant="smallLabel"
                 color={isSelected ? palette.selectedText : palette.text}
@@ -68,8 +74,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     overflow: 'hidden',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  // In a header the control does not stretch, so its padding sets its width.
+  headerThumb: { paddingHorizontal: spacing.md },
   label: { textAlign: 'center' },
 });
