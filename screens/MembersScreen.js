@@ -1,7 +1,7 @@
 import { InviteBar } from '../components/invite/InviteBar.js';
+import { InviteButtons } from '../components/invite/InviteButtons.js';
 import { MemberList } from '../components/members/MemberList.js';
 import { useMemberRemoval } from '../components/members/useMemberRemoval.js';
-import { useIsOffline } from '../components/status/useIsOffline.js';
 import { MissingTrip } from '../components/tripDetail/MissingTrip.js';
 import { useTrip } from '../components/trips/useTrip.js';
 import { ConfirmPanel } from '../components/ui/ConfirmPanel.js';
@@ -13,7 +13,6 @@ import { getCurrentMembers, isPastTrip } from '../shared/domain/trip.js';
 export function MembersScreen({ navigation, route }) {
   const trip = useTrip(route.params.tripId);
   const removal = useMemberRemoval(route.params.tripId);
-  const isOffline = useIsOffline();
   const isShort = useIsShort();
 
   if (!trip) return <MissingTrip onBack={navigation.goBack} />;
@@ -23,22 +22,14 @@ export function MembersScreen({ navigation, route }) {
   return (
     <Screen
       title="Team"
-      subtitle={`${getCurrentMembers(trip).length} joined`}
+      subtitle={isOpen ? `${getCurrentMembers(trip).length} joined` : trip.name}
       onBack={navigation.goBack}
+      headerRight={isOpen && isShort && <InviteButtons trip={trip} />}
       headerContent={isOpen && !isShort && <InviteBar trip={trip} />}
       isScrollable={false}
     >
       <MemberList
         trip={trip}
-        header={
-          isOffline ? (
-            <Notice
-              tone="neutral"
-              icon="cloud-off-outline"
-              message="You are offline, so this list may be out of date."
-            />
-          ) : null
-        }
         onRemove={isOpen && trip.isOrganizer ? removal.requestRemoval : undefined}
       />
       <ConfirmPanel

@@ -1,20 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { createGroup } from '../tests/support/createGroup.js';
-import { renderApp } from '../tests/support/renderApp.js';
+import { MINUTE_MS } from '../functions/contract/time.js';
+import { renderTripScreen } from '../tests/support/renderTripScreen.js';
 import { pressButton, runInAct } from '../tests/support/screenActions.js';
 
 jest.useFakeTimers();
 
-async function renderMembers({ viewerIndex = 0, ...groupOptions } = {}) {
-  const group = await createGroup({ isStarted: false, ...groupOptions });
-  const params = { tripId: group.tripId };
-  await renderApp(group.phones[viewerIndex], { routeName: 'Members', params });
-  return group;
+function renderMembers(options) {
+  return renderTripScreen('Members', { isStarted: false, ...options });
 }
 
 test('shows the organizer what a teammate still needs', async () => {
-  const [, ben] = (await renderMembers()).phones;
+  const { ben } = await renderMembers();
 
   ben.notifications.setPermission('denied');
   await runInAct(() => ben.battery.setStatus({ level: 0.3 }));
@@ -23,12 +20,30 @@ test('shows the organizer what a teammate still needs', async () => {
 });
 
 test('lists a member who is not ready first', async () => {
-  const [, ben] = (await renderMembers()).phones;
+  const { ben } = await renderMembers();
 
   await runInAct(() => ben.battery.setStatus({ level: 0.3 }));
 
   const names = screen.getAllByText(/^(Ana|Ben)$/).map((text) => text.props.children);
   expect(names).toEqual(['Ben', 'Ana']);
+});
+
+test('shows an open alert in place of "Sharing"', async () => {
+  const { ben, simulate } = await renderMembers({ isStarted: true });
+
+  await runInAct(() => simulate(MINUTE_MS, { walking: [ben], northM: 200 }));
+
+  expect(screen.getByText('Off route')).toBeOnTheScreen();
+  expect(screen.queryByText('Sharing')).toBeNull();
+});
+
+test('keeps a member who left in the list', async () => {
+  const { ben, tripId } = await renderMembers();
+
+  await runInAct(() => ben.services.membership.leaveTrip(tripId));
+
+  expect(screen.getByText('Ben')).toBeOnTheScreen();
+  expect(screen.getByText('Left')).toBeOnTheScreen();
 });
 
 test('distinguishes two members with the same name', async () => {
@@ -43,12 +58,12 @@ test('removes a member and shows a new join code', async () => {
   await pressButton('Remove Ben');
   await pressButton('Remove');
 
-  expect(screen.queryByText('Ben')).toBeNull();
+  expect(screen.getByText('Removed')).toBeOnTheScreen();
   expect(screen.getByRole('img', { name: /^Join code/ })).not.toHaveTextContent(joinCode);
 });
 
 test('says that a removal needs a connection', async () => {
-  const [ana] = (await renderMembers()).phones;
+  const { ana } = await renderMembers();
   await runInAct(() => ana.setIsOnline(false));
 
   await pressButton('Remove Ben');
@@ -58,7 +73,7 @@ test('says that a removal needs a connection', async () => {
 });
 
 test('offers no removal to a teammate', async () => {
-  await renderMembers({ viewerIndex: 1 });
+  await renderMembers({ viewer: 'ben' });
 
   expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
 });

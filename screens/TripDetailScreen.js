@@ -30,7 +30,7 @@ export function TripDetailScreen({ navigation, route }) {
   if (!trip) return <MissingTrip onBack={navigation.goBack} />;
 
   const isPast = isPastTrip(trip);
-  const editTrip = () => navigation.navigate('TripForm', { tripId });
+  const editTrip = (focusedField) => navigation.navigate('TripForm', { tripId, focusedField });
   const replayButton = trip.startedAt !== null && (
     <Button label="Replay" icon="play" onPress={() => navigation.navigate('Replay', { tripId })} />
   );
@@ -43,7 +43,7 @@ export function TripDetailScreen({ navigation, route }) {
         trip.routeSummary && formatDistance(trip.routeSummary.lengthM, units),
       )}
       onBack={navigation.goBack}
-      headerRight={<Badge {...getTripBadge(trip)} />}
+      headerRight={<Badge {...getTripBadge(trip)} isInHeader />}
       headerContent={!isPast && <InviteBar trip={trip} />}
       footer={isPast ? replayButton : <TripFooter trip={trip} />}
       isFullWidth

@@ -1,39 +1,26 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePlatform } from '../../global/platformContext.js';
 import { spacing } from '../../global/theme.js';
-import { createInviteMessage } from '../../shared/domain/invite.js';
-import { IconButton } from '../ui/IconButton.js';
-import { InvitePanel } from './InvitePanel.js';
-import { JoinCode } from './JoinCode.js';
+import { CodeCells } from './CodeCells.js';
+import { InviteButtons } from './InviteButtons.js';
 
 export function InviteBar({ trip }) {
-  const { shareText } = usePlatform();
-  const [isPanelVisible, setIsPanelVisible] = useState(false);
-  const shareInvite = () => shareText(createInviteMessage(trip));
-
   return (
     <View style={styles.bar}>
-      <JoinCode code={trip.joinCode} isOnBrand style={styles.code} />
-      <IconButton
-        icon="qrcode"
-        label="Show QR code"
-        color="onBrand"
-        onPress={() => setIsPanelVisible(true)}
+      <CodeCells
+        accessible
+        role="img"
+        aria-label={`Join code ${[...trip.joinCode].join(' ')}`}
+        code={trip.joinCode}
+        isOnBrand
+        style={styles.code}
       />
-      <IconButton icon="share-variant" label="Share invite" color="onBrand" onPress={shareInvite} />
-      <InvitePanel
-        trip={trip}
-        isVisible={isPanelVisible}
-        onShare={shareInvite}
-        onClose={() => setIsPanelVisible(false)}
-      />
+      <InviteButtons trip={trip} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { maxWidth: 400, flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  code: { flex: 1, marginRight: spacing.xs },
+  bar: { maxWidth: 400, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  code: { flex: 1 },
 });

@@ -47,12 +47,12 @@ export function InvitePanel({ trip, isVisible, onShare, onClose }) {
       }
     >
       {getPendingAction(trip) === 'create' && (
-        <Notice tone="warning" message="This code works once your phone has been online." />
+        <Notice tone="warning" message="This code works once the trip is online." />
       )}
       <View accessible role="img" aria-label="QR code of the invite" style={styles.qrCode}>
         <QRCode
           value={createInviteLink(trip.joinCode)}
-          size={Math.min(MAX_QR_SIZE, height * 0.36)}
+          size={Math.min(MAX_QR_SIZE, height / 3)}
           color={colors.text}
         />
       </View>

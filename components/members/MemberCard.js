@@ -1,59 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../global/theme.js';
-import { formatDateTime, formatPercent, getInitials } from '../../shared/domain/format.js';
+import { MemberAvatar } from '../team/MemberAvatar.js';
+import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { joinDetails } from '../trips/tripText.js';
-import { Avatar } from '../ui/Avatar.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
-import { formatReadinessKeys } from './memberStatus.js';
 
-function getBadge({ contact, isReady, readinessRatio }) {
-  if (contact?.isSharing) return { label: 'Sharing', tone: 'success' };
-  if (contact) return { label: 'No update', tone: 'warning' };
-  if (readinessRatio === null) return { label: 'Not checked', tone: 'neutral' };
-  if (isReady) return { label: 'Ready', tone: 'success' };
-  return { label: `${formatPercent(readinessRatio)} ready`, tone: 'warning' };
-}
-
-/** `status` is an entry of `getMemberStatuses`. `onRemove` is absent unless removal is allowed. */
-export function MemberCard({ status, onRemove }) {
-  const { member, isSelf, contact, checkedAt, missingKeys } = status;
-  const details = joinDetails(
-    isSelf && 'You',
-    member.role === 'organizer' && 'Organizer',
-    contact ? contact.text : !isSelf && checkedAt && `As of ${formatDateTime(checkedAt)}`,
-  );
+/** `onRemove` is offered for current members other than this phone's own. */
+export function MemberCard({ member, badge, warning, detail, isHollow, onRemove }) {
+  const isSelf = member.memberId === useOwnMemberId();
+  const details = joinDetails(isSelf && 'You', member.role === 'organizer' && 'Organizer', detail);
 
   return (
     <Card isPadded style={styles.card}>
-      <Avatar
-        initials={getInitials(member.label)}
-        color={member.color}
-        isHollow={contact?.isSharing === false}
-      />
+      <MemberAvatar label={member.label} color={member.color} isFresh={!isHollow} />
       <View accessible style={styles.texts}>
         <View style={styles.nameRow}>
           <Text variant="label" style={styles.name}>
             {member.label}
           </Text>
-          <Badge {...getBadge(status)} />
+          {badge && <Badge {...badge} />}
         </View>
-        {missingKeys.length > 0 && (
+        {warning && (
           <Text variant="metadata" color="warning">
-            Needs {formatReadinessKeys(missingKeys)}
+            {warning}
           </Text>
         )}
         {details !== '' && <Text variant="metadata">{details}</Text>}
       </View>
-      {onRemove && (
+      {onRemove && !isSelf && member.leftAt === null && (
         <IconButton
           icon="account-remove-outline"
           label={`Remove ${member.label}`}
           color="secondaryText"
-          onPress={onRemove}
+          onPress={() => onRemove(member)}
           style={styles.removeButton}
         />
       )}

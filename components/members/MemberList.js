@@ -1,5 +1,4 @@
 import chunk from 'lodash/chunk.js';
-import sortBy from 'lodash/sortBy.js';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacing } from '../../global/theme.js';
@@ -7,31 +6,28 @@ import { GridRow } from '../ui/GridRow.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { useTabBarInset } from '../ui/useTabBarInset.js';
 import { MemberCard } from './MemberCard.js';
+import { getMemberCards } from './memberCards.js';
+import { MemberListNotice } from './MemberListNotice.js';
 import { useMemberStatuses } from './useMemberStatuses.js';
 
-/** Lists the current members, problems first. `onRemove` receives a member. */
-export function MemberList({ trip, header, onRemove }) {
-  const statuses = sortBy(useMemberStatuses(trip), ['contact.isSharing', 'isReady']);
+/** `onRemove` receives a member, and is absent unless removal is allowed. */
+export function MemberList({ trip, onRemove }) {
+  const statuses = useMemberStatuses(trip);
   const columnCount = useIsWide() ? 2 : 1;
   const paddingBottom = useTabBarInset() + spacing.lg;
 
   return (
     <FlatList
-      data={chunk(statuses, columnCount)}
-      keyExtractor={(rowStatuses) => rowStatuses[0].member.memberId}
-      renderItem={({ item: rowStatuses }) => (
+      data={chunk(getMemberCards(trip, statuses), columnCount)}
+      keyExtractor={(rowCards) => rowCards[0].member.memberId}
+      renderItem={({ item: rowCards }) => (
         <GridRow columnCount={columnCount} style={styles.row}>
-          {rowStatuses.map((status) => (
-            <MemberCard
-              key={status.member.memberId}
-              status={status}
-              onRemove={onRemove && !status.isSelf ? () => onRemove(status.member) : undefined}
-            />
+          {rowCards.map((card) => (
+            <MemberCard key={card.member.memberId} {...card} onRemove={onRemove} />
           ))}
         </GridRow>
       )}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={styles.row}
+      ListHeaderComponent={<MemberListNotice trip={trip} statuses={statuses} style={styles.row} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );

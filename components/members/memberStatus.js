@@ -4,6 +4,7 @@ import { getCurrentMembers, isStale } from '../../shared/domain/trip.js';
 
 const READINESS_LABELS = {
   location_perm: 'location',
+  background_location: 'background location',
   notif_perm: 'notifications',
   battery_ok: 'battery',
   route_loaded: 'route',
@@ -27,7 +28,7 @@ function getContact(position, { isSelf, isBlocked, isOffline, now }) {
 }
 
 /** `newestByMemberId` is null for a trip that this phone does not follow; `contact` is then null. */
-export function getMemberStatuses({ trip, newestByMemberId, ownMemberId, ...phone }) {
+export function getMemberStatuses({ trip, newestByMemberId, openAlerts, ownMemberId, ...phone }) {
   return getCurrentMembers(trip).map((member) => {
     const isSelf = member.memberId === ownMemberId;
     const readiness = trip.readinessByMemberId[member.memberId];
@@ -39,6 +40,7 @@ export function getMemberStatuses({ trip, newestByMemberId, ownMemberId, ...phon
       isReady: readinessRatio === 1,
       checkedAt: readiness?.checkedAt,
       missingKeys: readiness ? getMissingReadinessKeys(readiness) : [],
+      alerts: openAlerts.filter((alert) => alert.memberId === member.memberId),
       contact:
         newestByMemberId && getContact(newestByMemberId[member.memberId], { isSelf, ...phone }),
     };

@@ -1,31 +1,35 @@
 import { usePlatform } from '../../global/platformContext.js';
-import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { useServiceState } from '../../global/servicesContext.js';
+import { useIsForegroundOnly } from '../status/useIsForegroundOnly.js';
+import { usePermissionActions } from '../status/usePermissionActions.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
-import { getDeviceChecks } from './deviceChecks.js';
+import { checkBattery, checkLocation, checkNotifications } from './deviceChecks.js';
 import { ReadinessRow } from './ReadinessRow.js';
 import { TestAlertRow } from './TestAlertRow.js';
 
 export function DeviceReadiness() {
-  const { device } = useServices();
-  const { openSettings, openBatterySettings } = usePlatform();
-  const deviceState = useServiceState('device', (state) => state);
-
-  const actionsByFix = {
-    openSettings: { label: 'Open settings', onPress: openSettings },
-    requestLocation: { label: 'Allow', onPress: device.requestLocationPermission },
-    requestBackground: { label: 'Allow', onPress: device.requestBackgroundPermission },
-    requestNotifications: { label: 'Allow', onPress: device.requestNotificationPermission },
-  };
+  const { openBatterySettings } = usePlatform();
+  const { location, notificationPermission, battery } = useServiceState('device', (state) => state);
+  const isForegroundOnly = useIsForegroundOnly();
+  const actions = usePermissionActions();
 
   return (
     <Section title="Device">
       <Card>
-        {getDeviceChecks(deviceState).map(({ fix, ...check }) => (
-          <ReadinessRow key={check.title} {...check} action={actionsByFix[fix]} />
-        ))}
-        {deviceState.notificationPermission === 'granted' && <TestAlertRow />}
+        <ReadinessRow {...checkLocation(location)} {...actions.location} />
+        {isForegroundOnly && (
+          <ReadinessRow
+            status="warning"
+            title="Background location is off"
+            subtitle="Updates stop when the app is closed."
+            {...actions.backgroundLocation}
+          />
+        )}
+        <ReadinessRow {...checkNotifications(notificationPermission)} {...actions.notifications} />
+        <ReadinessRow {...checkBattery(battery)} />
+        {notificationPermission === 'granted' && <TestAlertRow />}
         {openBatterySettings && (
           <ListRow
             icon="battery-lock-open"

@@ -11,9 +11,10 @@ const STATUSES = {
   open: { label: 'Not done', icon: 'circle-outline', color: 'controlBorder' },
 };
 
-/** A ListRow whose `status` is a key of STATUSES. `action` is `{ label, onPress }`. */
-export function ReadinessRow({ status, action, ...rowProps }) {
+/** A ListRow whose `status` is a key of STATUSES. Its action is offered until it is done. */
+export function ReadinessRow({ status, actionLabel, onAction, ...rowProps }) {
   const { label, icon, color } = STATUSES[status];
+  const hasAction = status !== 'done' && Boolean(onAction);
 
   return (
     <ListRow
@@ -23,7 +24,7 @@ export function ReadinessRow({ status, action, ...rowProps }) {
         </View>
       }
       titleColor={status === 'problem' ? 'danger' : 'text'}
-      trailing={action && <Button variant="text" {...action} />}
+      trailing={hasAction && <Button variant="text" label={actionLabel} onPress={onAction} />}
       {...rowProps}
     />
   );

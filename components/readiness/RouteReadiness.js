@@ -27,7 +27,8 @@ export function RouteReadiness({ trip, onEdit }) {
             status="warning"
             title="No route"
             subtitle="There will be no off-route alerts."
-            action={trip.isOrganizer && { label: 'Add route', onPress: onEdit }}
+            actionLabel="Add route"
+            onAction={trip.isOrganizer && onEdit}
           />
         )}
         <ReadinessRow

@@ -1,9 +1,11 @@
 import { useServiceState } from '../../global/servicesContext.js';
 import { formatDistance } from '../../shared/domain/format.js';
+import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Section } from '../ui/Section.js';
 import { ReadinessRow } from './ReadinessRow.js';
 
+/** `onEdit` takes the name of the form field to focus, if any. */
 export function SafetyReadiness({ trip, onEdit }) {
   const units = useServiceState('settings', (state) => state.units);
   const thresholds = [
@@ -24,14 +26,15 @@ export function SafetyReadiness({ trip, onEdit }) {
             subtitle={
               trip.isOrganizer ? 'It is shown with every SOS.' : 'Ask the organizer for one.'
             }
-            action={trip.isOrganizer && { label: 'Add note', onPress: onEdit }}
+            actionLabel="Add note"
+            onAction={trip.isOrganizer && (() => onEdit('emergencyNote'))}
           />
         )}
         <ReadinessRow
           status="done"
           title="Alert thresholds set"
           subtitle={thresholds.filter(Boolean).join('\n')}
-          action={trip.isOrganizer && { label: 'Change', onPress: onEdit }}
+          trailing={trip.isOrganizer && <Button variant="text" label="Change" onPress={onEdit} />}
         />
       </Card>
     </Section>

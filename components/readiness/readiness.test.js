@@ -2,20 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, MINUTE_MS } from '../../functions/contract/time.js';
 import { colors } from '../../global/theme.js';
-import { createGroup } from '../../tests/support/createGroup.js';
 import { START_MS } from '../../tests/support/geoFixtures.js';
-import { renderApp } from '../../tests/support/renderApp.js';
+import { renderTripScreen } from '../../tests/support/renderTripScreen.js';
 import { pressButton, runInAct } from '../../tests/support/screenActions.js';
 import { unlockPlus } from '../../tests/support/unlockPlus.js';
 
 jest.useFakeTimers();
 
-async function renderReadiness({ platformOverrides, ...groupOptions } = {}) {
-  const group = await createGroup({ isStarted: false, ...groupOptions });
-  const [ana, ben] = group.phones;
-  const params = { tripId: group.tripId };
-  const { platform } = await renderApp(ana, { routeName: 'TripDetail', params, platformOverrides });
-  return { ...group, ana, ben, platform };
+function renderReadiness(options) {
+  return renderTripScreen('TripDetail', { isStarted: false, ...options });
 }
 
 function setLocationStatus(phone, status) {
@@ -39,6 +34,14 @@ describe('percentage', () => {
     expect(screen.getByText('83%')).toBeOnTheScreen();
   });
 
+  test('has a caveat when only background location is missing', async () => {
+    const { ana } = await renderReadiness();
+
+    await setLocationStatus(ana, { backgroundPermission: 'denied' });
+
+    expect(screen.getByText('Needs background location')).toBeOnTheScreen();
+  });
+
   test('is 60% without a route and an emergency note', async () => {
     await renderReadiness({ route: null, settings: { emergencyNote: '' } });
 
@@ -47,10 +50,15 @@ describe('percentage', () => {
 });
 
 describe.each([
-  ['permission is denied', { permission: 'denied' }, 'Location is off'],
-  ['services are off', { areServicesEnabled: false }, 'Location services are off'],
-  ['is approximate', { isPrecise: false }, 'Precise location is off'],
-])('when location %s', (_, status, expectedTitle) => {
+  ['permission is denied', { permission: 'denied' }, 'Location is off', 'openSettings'],
+  [
+    'services are off',
+    { areServicesEnabled: false },
+    'Location services are off',
+    'openLocationSettings',
+  ],
+  ['is approximate', { isPrecise: false }, 'Precise location is off', 'openSettings'],
+])('when location %s', (_, status, expectedTitle, expectedMethodName) => {
   test('shows a red item and an incomplete percentage', async () => {
     const { ana } = await renderReadiness();
 
@@ -66,7 +74,7 @@ describe.each([
 
     await pressButton('Open settings');
 
-    expect(platform.getCalls('openSettings')).toHaveLength(1);
+    expect(platform.getCalls(expectedMethodName)).toHaveLength(1);
   });
 });
 
@@ -120,6 +128,14 @@ describe('device', () => {
 
     expect(screen.queryByText('Battery settings')).toBeNull();
   });
+});
+
+test('opens the form at the emergency note from "Add note"', async () => {
+  await renderReadiness({ settings: { emergencyNote: '' } });
+
+  await pressButton('Add note');
+
+  expect(screen.getByLabelText('Emergency note')).toHaveProp('autoFocus', true);
 });
 
 describe('team', () => {

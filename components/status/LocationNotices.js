@@ -1,37 +1,31 @@
-import { usePlatform } from '../../global/platformContext.js';
-import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { useServiceState } from '../../global/servicesContext.js';
 import { Notice } from '../ui/Notice.js';
+import { useIsForegroundOnly } from './useIsForegroundOnly.js';
+import { useIsTrackingBlocked } from './useIsTrackingBlocked.js';
+import { usePermissionActions } from './usePermissionActions.js';
 
-/** Says why this phone's position is not shared, is imprecise, or stops in the background. */
+function getBlockedTitle({ areServicesEnabled, permission }, isBlocked) {
+  if (!areServicesEnabled) return 'Location services are off';
+  if (permission !== 'granted') return 'Location is not allowed';
+  return isBlocked ? 'Location could not be started' : null;
+}
+
+/** During a trip, says why the position is not shared, is imprecise, or stops in the background. */
 export function LocationNotices() {
-  const { device } = useServices();
-  const { openSettings } = usePlatform();
   const location = useServiceState('device', (state) => state.location);
-  const trackingMode = useServiceState('tracking', (state) => state.mode);
+  const isBlocked = useIsTrackingBlocked();
+  const isForegroundOnly = useIsForegroundOnly();
+  const actions = usePermissionActions();
+  const blockedTitle = getBlockedTitle(location, isBlocked);
 
-  const settingsAction = { actionLabel: 'Open settings', onAction: openSettings };
-
-  // The system settings list a permission only after the app has requested it once.
-  function getPermissionAction(permission, requestPermission) {
-    return permission === 'undetermined'
-      ? { actionLabel: 'Allow location', onAction: requestPermission }
-      : settingsAction;
-  }
-
-  if (location.permission !== 'granted' || !location.areServicesEnabled) {
+  if (blockedTitle) {
     return (
       <Notice
         tone="danger"
         icon="map-marker-off"
-        title={
-          location.areServicesEnabled ? 'Location is not allowed' : 'Location services are off'
-        }
-        message={
-          trackingMode === 'off'
-            ? 'Your position will not be shared with your team.'
-            : 'Your position is not shared. Keep the app open, or alerts and SOS stop too.'
-        }
-        {...getPermissionAction(location.permission, device.requestLocationPermission)}
+        title={blockedTitle}
+        message="Your position is not shared. Keep the app open, or alerts and SOS stop too."
+        {...actions.location}
       />
     );
   }
@@ -44,19 +38,16 @@ export function LocationNotices() {
           icon="map-marker-radius"
           title="Your location is approximate"
           message="Off-route alerts cannot work for you until you turn on precise location."
-          {...settingsAction}
+          {...actions.location}
         />
       )}
-      {(location.backgroundPermission !== 'granted' || trackingMode === 'foreground') && (
+      {isForegroundOnly && (
         <Notice
           tone="warning"
           icon="cellphone-lock"
           title="Keep the app open"
           message="Updates stop when the app is closed or the phone is locked. Allow location at all times."
-          {...getPermissionAction(
-            location.backgroundPermission,
-            device.requestBackgroundPermission,
-          )}
+          {...actions.backgroundLocation}
         />
       )}
     </>

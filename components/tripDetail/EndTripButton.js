@@ -1,7 +1,7 @@
 import { useServices } from '../../global/servicesContext.js';
 import { useMemberStatuses } from '../members/useMemberStatuses.js';
+import { useIsOffline } from '../status/useIsOffline.js';
 import { useConfirmedAction } from '../trips/useConfirmedAction.js';
-import { useOpenAlerts } from '../trips/useOpenAlerts.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmPanel } from '../ui/ConfirmPanel.js';
 import { Notice } from '../ui/Notice.js';
@@ -10,10 +10,7 @@ import { getEndWarnings } from './tripWarnings.js';
 export function EndTripButton({ trip }) {
   const { organizer } = useServices();
   const end = useConfirmedAction(() => organizer.endTrip(trip.id));
-  const warnings = getEndWarnings({
-    statuses: useMemberStatuses(trip),
-    openAlerts: useOpenAlerts(trip.id),
-  });
+  const warnings = getEndWarnings({ statuses: useMemberStatuses(trip), isOffline: useIsOffline() });
 
   return (
     <>
@@ -27,7 +24,7 @@ export function EndTripButton({ trip }) {
         cancelLabel="Keep going"
       >
         {warnings.map((warning) => (
-          <Notice key={warning.title} {...warning} />
+          <Notice key={warning.title} tone="warning" {...warning} />
         ))}
       </ConfirmPanel>
     </>

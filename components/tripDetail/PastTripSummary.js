@@ -1,8 +1,12 @@
-import { formatCount, formatDateTime } from '../../shared/domain/format.js';
-import { FactList } from '../settings/FactList.js';
+import { useNavigation } from '@react-navigation/native';
 
-export function PastTripSummary({ trip }) {
-  const milestones = [
+import { formatCount, formatDateTime } from '../../shared/domain/format.js';
+import { Card } from '../ui/Card.js';
+import { ListRow } from '../ui/ListRow.js';
+import { Section } from '../ui/Section.js';
+
+function getTripEvents(trip) {
+  return [
     { icon: 'flag-outline', title: 'Trip started', timeMs: trip.startedAt },
     {
       icon: 'logout',
@@ -14,17 +18,24 @@ export function PastTripSummary({ trip }) {
       title: trip.startedAt === null ? 'Trip cancelled' : 'Trip ended',
       timeMs: trip.endedAt,
     },
-  ];
-  const facts = [
-    ...milestones
-      .filter(({ timeMs }) => timeMs !== null)
-      .map(({ timeMs, ...fact }) => ({ ...fact, text: formatDateTime(timeMs) })),
-    {
-      icon: 'account-group-outline',
-      title: formatCount(trip.members.length, 'hiker'),
-      text: trip.members.map((member) => member.label).join(', '),
-    },
-  ];
+  ].filter(({ timeMs }) => timeMs !== null);
+}
 
-  return <FactList title="Summary" facts={facts} />;
+export function PastTripSummary({ trip }) {
+  const navigation = useNavigation();
+
+  return (
+    <Section title="Summary">
+      <Card>
+        {getTripEvents(trip).map(({ icon, title, timeMs }) => (
+          <ListRow key={title} icon={icon} title={title} subtitle={formatDateTime(timeMs)} />
+        ))}
+        <ListRow
+          icon="account-group-outline"
+          title={formatCount(trip.members.length, 'hiker')}
+          onPress={() => navigation.navigate('Members', { tripId: trip.id })}
+        />
+      </Card>
+    </Section>
+  );
 }

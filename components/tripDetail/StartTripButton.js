@@ -1,5 +1,6 @@
 import { useServices } from '../../global/servicesContext.js';
 import { useMemberStatuses } from '../members/useMemberStatuses.js';
+import { useIsForegroundOnly } from '../status/useIsForegroundOnly.js';
 import { useIsOffline } from '../status/useIsOffline.js';
 import { useConfirmedAction } from '../trips/useConfirmedAction.js';
 import { Button } from '../ui/Button.js';
@@ -8,9 +9,14 @@ import { Notice } from '../ui/Notice.js';
 import { getStartWarnings } from './tripWarnings.js';
 
 export function StartTripButton({ trip, onStarted }) {
-  const { organizer } = useServices();
-  const isOffline = useIsOffline();
-  const warnings = getStartWarnings({ trip, statuses: useMemberStatuses(trip), isOffline });
+  const { clock, organizer } = useServices();
+  const warnings = getStartWarnings({
+    trip,
+    statuses: useMemberStatuses(trip),
+    isOffline: useIsOffline(),
+    isForegroundOnly: useIsForegroundOnly(),
+    now: clock.now(),
+  });
   const start = useConfirmedAction(async () => {
     await organizer.startTrip(trip.id);
     onStarted();
@@ -24,7 +30,7 @@ export function StartTripButton({ trip, onStarted }) {
       />
       <ConfirmPanel
         {...start.panelProps}
-        title="Not everything is ready"
+        title="Start the trip now?"
         confirmLabel="Start anyway"
         cancelLabel="Not yet"
       >

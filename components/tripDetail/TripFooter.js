@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { useServices } from '../../global/servicesContext.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
+import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { FieldError } from '../ui/FieldError.js';
@@ -14,7 +15,7 @@ import { StartTripButton } from './StartTripButton.js';
 export function TripFooter({ trip }) {
   const navigation = useNavigation();
   const { membership } = useServices();
-  const isCurrent = useServiceState('trips', (state) => state.currentTripId === trip.id);
+  const isCurrent = useIsCurrentTrip(trip.id);
   const selection = useAsyncAction(() => membership.selectTrip(trip.id));
   const openLiveView = () => navigation.popTo('Tabs', { screen: 'Live' });
 

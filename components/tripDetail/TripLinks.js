@@ -15,8 +15,9 @@ export function TripLinks({ trip, onEdit }) {
   const isOpen = !isPastTrip(trip);
   const canExit = isOpen && (!trip.isOrganizer || trip.state === 'draft');
   const canManageLinks = trip.isOrganizer && (isOpen || isTripShared(trip, clock.now()));
+  const canRejoin = trip.leftAt !== null && trip.state !== 'ended' && !trip.hasLostAccess;
 
-  if (!isOpen && !canManageLinks) return null;
+  if (!isOpen && !canManageLinks && !canRejoin) return null;
 
   return (
     <Section title="Manage">
@@ -29,6 +30,13 @@ export function TripLinks({ trip, onEdit }) {
             icon="account-heart-outline"
             title="Family Share"
             onPress={() => navigation.navigate('FamilyShare', { tripId: trip.id })}
+          />
+        )}
+        {canRejoin && (
+          <ListRow
+            icon="login"
+            title="Join again"
+            onPress={() => navigation.replace('Join', { joinCode: trip.joinCode })}
           />
         )}
         {canExit && <ExitTripRow trip={trip} />}

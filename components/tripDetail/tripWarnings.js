@@ -1,27 +1,52 @@
 // Each warning holds the props of a Notice. `statuses` is the result of `getMemberStatuses`.
+import groupBy from 'lodash/groupBy.js';
+
+import { HOUR_MS } from '../../functions/contract/time.js';
 import { getAlertTitle } from '../../shared/domain/alerts/alertText.js';
-import { formatCount } from '../../shared/domain/format.js';
+import { formatCount, formatDateTime } from '../../shared/domain/format.js';
 import { formatReadinessKeys } from '../members/memberStatus.js';
 
+/** A start this long before `plannedStart` may be a mistake, and cannot be undone. */
+const EARLY_START_MS = 3 * HOUR_MS;
+
+// A member with a lost_contact alert is listed with the stale positions.
 const POSITION_ALERT_TYPES = ['no_movement', 'route_deviation'];
 
-function getName({ member, isSelf }) {
-  return isSelf ? 'You' : member.label;
+function formatNames(statuses) {
+  return statuses.map(({ member, isSelf }) => (isSelf ? 'You' : member.label)).join(', ');
 }
 
-function getUnreadyLines(trip, statuses) {
-  // A route or note that the trip itself lacks gets one warning, not a line per member.
+/** Returns one line per distinct `getReason(status)`, so that a large team stays readable. */
+function formatNamesByReason(statuses, getReason) {
+  return Object.entries(groupBy(statuses, getReason))
+    .map(([reason, group]) => `${reason}: ${formatNames(group)}`)
+    .join('\n');
+}
+
+function getReadinessWarning(trip, statuses) {
+  // A route or note that the trip itself lacks has a warning of its own.
   const tripKeys = [!trip.routeSummary && 'route_loaded', !trip.emergencyNote && 'emergency_note'];
-  return statuses.flatMap((status) => {
-    if (status.readinessRatio === null) return `${getName(status)}: not checked yet`;
-    const keys = status.missingKeys.filter((key) => !tripKeys.includes(key));
-    return keys.length > 0 ? `${getName(status)}: check ${formatReadinessKeys(keys)}` : [];
-  });
+
+  function getReason({ readinessRatio, missingKeys }) {
+    if (readinessRatio === null) return 'Not checked yet';
+    const keys = missingKeys.filter((key) => !tripKeys.includes(key));
+    return keys.length > 0 ? `Check ${formatReadinessKeys(keys)}` : null;
+  }
+
+  const unreadyStatuses = statuses.filter(getReason);
+  if (unreadyStatuses.length === 0) return null;
+  return {
+    title: `${formatCount(unreadyStatuses.length, 'phone is', 'phones are')} not ready`,
+    message: formatNamesByReason(unreadyStatuses, getReason),
+  };
 }
 
-export function getStartWarnings({ trip, statuses, isOffline }) {
-  const unreadyLines = getUnreadyLines(trip, statuses);
+export function getStartWarnings({ trip, statuses, isOffline, isForegroundOnly, now }) {
   return [
+    trip.plannedStart - now > EARLY_START_MS && {
+      title: `Planned for ${formatDateTime(trip.plannedStart)}`,
+      message: 'If you start now, everyone shares their position from now on.',
+    },
     isOffline && {
       title: 'You are offline',
       message: 'Your teammates’ phones may not learn of the start until you are online.',
@@ -30,47 +55,45 @@ export function getStartWarnings({ trip, statuses, isOffline }) {
       title: 'Nobody else has joined',
       message: 'Until someone does, no one receives your alerts or your SOS.',
     },
+    isForegroundOnly && {
+      title: 'Your background location is off',
+      message: 'Your position and your alerts stop when this phone is locked.',
+    },
     !trip.routeSummary && { title: 'There is no route', message: 'Off-route alerts need one.' },
     !trip.emergencyNote && { title: 'There is no emergency note' },
-    unreadyLines.length > 0 && {
-      title: `${formatCount(unreadyLines.length, 'phone is', 'phones are')} not ready`,
-      message: unreadyLines.join('\n'),
-    },
+    getReadinessWarning(trip, statuses),
   ].filter(Boolean);
 }
 
-export function getEndWarnings({ statuses, openAlerts }) {
-  const sosStatuses = statuses.filter(({ member }) =>
-    openAlerts.some((alert) => alert.type === 'sos' && alert.memberId === member.memberId),
-  );
-  const alertLines = statuses.flatMap(({ member, isSelf }) =>
-    openAlerts
-      .filter(
-        (alert) => alert.memberId === member.memberId && POSITION_ALERT_TYPES.includes(alert.type),
-      )
+export function getEndWarnings({ statuses, isOffline }) {
+  const sosStatuses = statuses.filter(({ alerts }) => alerts.some(({ type }) => type === 'sos'));
+  const staleStatuses = statuses.filter(({ isSelf, contact }) => !isSelf && !contact?.isSharing);
+  const alertTitles = statuses.flatMap(({ member, isSelf, alerts }) =>
+    alerts
+      .filter(({ type }) => POSITION_ALERT_TYPES.includes(type))
       .map((alert) => getAlertTitle(alert, { memberLabel: member.label, isOwn: isSelf })),
   );
-  const staleLines = statuses
-    .filter(({ isSelf, contact }) => !isSelf && !contact?.isSharing)
-    .map(
-      ({ member, contact }) => `${member.label}: ${contact?.text ?? 'Not followed on this phone'}`,
-    );
 
   return [
     sosStatuses.length > 0 && {
       tone: 'danger',
-      title: `Open SOS: ${sosStatuses.map(getName).join(', ')}`,
+      title: `Open SOS: ${formatNames(sosStatuses)}`,
       message: 'Ending the trip closes it on every phone.',
     },
-    staleLines.length > 0 && {
-      tone: 'warning',
-      title: `No recent position from ${formatCount(staleLines.length, 'teammate')}`,
-      message: staleLines.join('\n'),
+    alertTitles.length > 0 && {
+      title: formatCount(alertTitles.length, 'open alert'),
+      message: alertTitles.join('\n'),
     },
-    alertLines.length > 0 && {
-      tone: 'warning',
-      title: formatCount(alertLines.length, 'open alert'),
-      message: alertLines.join('\n'),
+    isOffline && {
+      title: 'You are offline',
+      message: 'There may be an SOS or an alert that has not reached you.',
+    },
+    staleStatuses.length > 0 && {
+      title: `No recent position from ${formatCount(staleStatuses.length, 'teammate')}`,
+      message: formatNamesByReason(
+        staleStatuses,
+        ({ contact }) => contact?.text ?? 'Not followed on this phone',
+      ),
     },
   ].filter(Boolean);
 }

@@ -73,6 +73,7 @@ export function RouteField({ route, savedSummary, gpxImport, onChange }) {
       <FieldError message={gpxImport.error && getUserMessage(gpxImport.error)} />
       <RouteDrawingModal
         isVisible={isDrawing}
+        route={route}
         onDone={replaceRoute}
         onClose={() => setIsDrawing(false)}
       />

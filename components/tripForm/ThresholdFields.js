@@ -1,7 +1,8 @@
 import { useServiceState } from '../../global/servicesContext.js';
+import { UNIT_SYSTEMS } from '../../shared/domain/format.js';
 import { Section } from '../ui/Section.js';
 import { TextField } from '../ui/TextField.js';
-import { DEVIATION_UNITS, getThresholdRanges } from './tripFormValues.js';
+import { getThresholdRanges } from './tripFormValues.js';
 
 /** `form` is the result of `useTripForm`. */
 export function ThresholdFields({ form }) {
@@ -9,7 +10,7 @@ export function ThresholdFields({ form }) {
   const ranges = getThresholdRanges(units);
   const fields = [
     { name: 'noMovementMin', label: 'No movement', suffix: 'min' },
-    { name: 'deviationM', label: 'Off route', suffix: DEVIATION_UNITS[units].symbol },
+    { name: 'deviationM', label: 'Off route', suffix: UNIT_SYSTEMS[units].short.symbol },
     { name: 'lostContactMin', label: 'Lost contact', suffix: 'min' },
   ];
 

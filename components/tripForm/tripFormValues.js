@@ -7,17 +7,12 @@ import * as v from 'valibot';
 
 import { THRESHOLDS } from '../../functions/contract/limits.js';
 import { tripSettingsSchema } from '../../functions/contract/schemas.js';
-import { METERS_PER_FOOT } from '../../shared/domain/format.js';
+import { UNIT_SYSTEMS } from '../../shared/domain/format.js';
 
 const DEFAULT_START_HOUR = 9;
 
-export const DEVIATION_UNITS = {
-  metric: { symbol: 'm', sizeM: 1 },
-  imperial: { symbol: 'ft', sizeM: METERS_PER_FOOT },
-};
-
 function convertFromMeters(distanceM, units) {
-  return Math.round(distanceM / DEVIATION_UNITS[units].sizeM);
+  return Math.round(distanceM / UNIT_SYSTEMS[units].short.sizeM);
 }
 
 /** Returns each threshold's `{ min, max }` in the unit of its field. */
@@ -47,7 +42,7 @@ export function createTripFormSchema(units) {
     ...thresholdSchemas,
     deviationM: v.pipe(
       thresholdSchemas.deviationM,
-      v.transform((distance) => Math.round(distance * DEVIATION_UNITS[units].sizeM)),
+      v.transform((distance) => Math.round(distance * UNIT_SYSTEMS[units].short.sizeM)),
     ),
     route: v.any(),
   });

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices, useServiceState } from '../../global/servicesContext.js';
-import { colors, radii, spacing } from '../../global/theme.js';
+import { colors, radii, sizes, spacing } from '../../global/theme.js';
 import { formatCount, formatDistance } from '../../shared/domain/format.js';
 import {
   getCurrentMembers,
@@ -10,11 +10,13 @@ import {
   isPastTrip,
   isTrackable,
 } from '../../shared/domain/trip.js';
+import { useIsTrackingBlocked } from '../status/useIsTrackingBlocked.js';
 import { Badge } from '../ui/Badge.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 import { formatTripTime, getTripBadge, joinDetails } from './tripText.js';
+import { useIsCurrentTrip } from './useIsCurrentTrip.js';
 import { useOpenAlerts } from './useOpenAlerts.js';
 
 /** A badge wraps below the texts when it would leave them less than this width. */
@@ -40,12 +42,13 @@ export function TripCard({ trip, onPress, style }) {
   const { clock } = useServices();
   const { fontScale } = useWindowDimensions();
   const units = useServiceState('settings', (state) => state.units);
-  const isCurrent = useServiceState('trips', (state) => state.currentTripId === trip.id);
-  const isBlocked = useServiceState('tracking', (state) => state.mode === 'blocked');
+  const isCurrent = useIsCurrentTrip(trip.id);
+  const isBlocked = useIsTrackingBlocked();
   const openAlerts = useOpenAlerts(trip.id);
 
   const pendingAction = getPendingAction(trip);
   const inactiveVariant = isPastTrip(trip) ? 'past' : 'upcoming';
+  const members = isPastTrip(trip) ? trip.members : getCurrentMembers(trip);
   const detailColor = isCurrent ? 'onBrand' : 'secondaryText';
 
   return (
@@ -58,10 +61,12 @@ export function TripCard({ trip, onPress, style }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <RouteThumbnail
-        path={trip.routeSummary?.thumbnailPath}
-        variant={isCurrent ? 'active' : inactiveVariant}
-      />
+      {fontScale <= sizes.maxChromeFontScale && (
+        <RouteThumbnail
+          path={trip.routeSummary?.thumbnailPath}
+          variant={isCurrent ? 'active' : inactiveVariant}
+        />
+      )}
       <View style={styles.body}>
         <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <Text
@@ -78,7 +83,7 @@ export function TripCard({ trip, onPress, style }) {
           <Text variant="metadata" color={detailColor}>
             {joinDetails(
               trip.routeSummary && formatDistance(trip.routeSummary.lengthM, units),
-              formatCount(getCurrentMembers(trip).length, 'hiker'),
+              formatCount(members.length, 'hiker'),
             )}
           </Text>
           {pendingAction && (

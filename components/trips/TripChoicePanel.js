@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { useServices } from '../../global/servicesContext.js';
 import { getUserMessage } from '../../shared/domain/errors.js';
-import { BottomPanel } from '../ui/BottomPanel.js';
+import { useCurrentTrip } from '../live/useCurrentTrip.js';
+import { BottomPanelOverlay } from '../ui/BottomPanelOverlay.js';
 import { Card } from '../ui/Card.js';
 import { FieldError } from '../ui/FieldError.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -11,10 +12,13 @@ import { useAsyncAction } from '../ui/useAsyncAction.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 import { useTrackableTrips } from './useTrackableTrips.js';
 
-/** Asks which trip to share with, once per launch and whenever another trip starts. */
+/**
+ * Asks which trip to share with when another has started since the member's last choice. It can
+ * appear at any time, so it is not a Modal: iOS cannot present one while another is open.
+ */
 export function TripChoicePanel() {
   const { membership } = useServices();
-  const currentTripId = useServiceState('trips', (state) => state.currentTripId);
+  const currentTrip = useCurrentTrip();
   const trips = useTrackableTrips();
   const [offeredTripIds, setOfferedTripIds] = useState([]);
 
@@ -24,12 +28,16 @@ export function TripChoicePanel() {
     closePanel();
   });
 
+  const hasNewTrip = trips.some(
+    (trip) =>
+      trip.id !== currentTrip.id &&
+      trip.trackableSince > (currentTrip.selectedAt ?? 0) &&
+      !offeredTripIds.includes(trip.id),
+  );
+  if (!hasNewTrip) return null;
+
   return (
-    <BottomPanel
-      isVisible={trips.length > 1 && trips.some((trip) => !offeredTripIds.includes(trip.id))}
-      title="Which trip are you on?"
-      onClose={closePanel}
-    >
+    <BottomPanelOverlay title="Which trip are you on?" onClose={closePanel}>
       <Text color="secondaryText">
         Your position and your SOS go to one trip at a time, and you see only that team.
       </Text>
@@ -40,12 +48,12 @@ export function TripChoicePanel() {
             aria-label={`Share with ${trip.name}`}
             leading={<RouteThumbnail path={trip.routeSummary?.thumbnailPath} size={44} />}
             title={trip.name}
-            subtitle={trip.id === currentTripId ? 'Stay with this trip' : 'Switch to this trip'}
+            subtitle={trip.id === currentTrip.id ? 'Stay with this trip' : 'Switch to this trip'}
             onPress={() => selection.run(trip.id)}
           />
         ))}
       </Card>
       <FieldError message={selection.error && getUserMessage(selection.error)} />
-    </BottomPanel>
+    </BottomPanelOverlay>
   );
 }

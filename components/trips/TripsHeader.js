@@ -8,6 +8,8 @@ import { useIsShort } from '../ui/useIsShort.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { useTrackableTrips } from './useTrackableTrips.js';
 
+const MAX_LARGE_NAME_LENGTH = 14;
+
 function getSummary(activeCount) {
   if (activeCount === 0) return 'No trip is under way.';
   return activeCount === 1 ? 'One trip is under way.' : `${activeCount} trips are under way.`;
@@ -27,9 +29,9 @@ export function TripsHeader({ children }) {
         <View style={isWide && styles.greeting}>
           <Text
             role="heading"
-            variant="display"
+            variant={displayName?.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
             color="onBrand"
-            numberOfLines={1}
+            numberOfLines={isShort ? 1 : 2}
             maxFontSizeMultiplier={sizes.maxChromeFontScale}
           >
             Hi, {displayName}

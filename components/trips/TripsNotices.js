@@ -6,6 +6,7 @@ import { SavedCodeCard } from '../join/SavedCodeCard.js';
 import { DeletionPendingNotice } from '../settings/DeletionPendingNotice.js';
 import { SosBanner } from '../sos/SosBanner.js';
 import { LocationNotices } from '../status/LocationNotices.js';
+import { NotificationNotice } from '../status/NotificationNotice.js';
 import { StorageNotice } from '../status/StorageNotice.js';
 import { Notice } from '../ui/Notice.js';
 
@@ -20,6 +21,7 @@ export function TripsNotices({ hasLoadFailed, onReload, onJoined }) {
       <SosBanner style={styles.sosBanner} />
       <StorageNotice />
       {hasCurrentTrip && <LocationNotices />}
+      {hasCurrentTrip && <NotificationNotice />}
       <DeletionPendingNotice />
       {savedJoinCode && (
         <SavedCodeCard key={savedJoinCode} joinCode={savedJoinCode} onJoined={onJoined} />

@@ -1,4 +1,6 @@
+import { getYear } from 'date-fns/getYear';
 import { isSameDay } from 'date-fns/isSameDay';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { formatDate, formatDateTime, formatTime } from '../../shared/domain/format.js';
 import { isPastTrip } from '../../shared/domain/trip.js';
@@ -16,9 +18,13 @@ export function getTripBadge(trip) {
   return BADGES_BY_STATE[trip.state];
 }
 
+function formatPastDate(timeMs, now) {
+  return isSameYear(timeMs, now) ? formatDate(timeMs) : `${formatDate(timeMs)} ${getYear(timeMs)}`;
+}
+
 export function formatTripTime(trip, now) {
   const { startedAt, plannedStart } = trip;
-  if (isPastTrip(trip)) return formatDate(startedAt ?? plannedStart);
+  if (isPastTrip(trip)) return formatPastDate(startedAt ?? plannedStart, now);
   if (startedAt === null) return formatDateTime(plannedStart);
   return `Started ${isSameDay(startedAt, now) ? formatTime(startedAt) : formatDateTime(startedAt)}`;
 }

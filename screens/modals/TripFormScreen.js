@@ -77,6 +77,7 @@ export function TripFormScreen({ navigation, route }) {
               label="Emergency note"
               placeholder="Rescue number, where the cars are, who to call"
               hint="Everyone on the trip can read it, even without a signal."
+              autoFocus={route.params?.focusedField === 'emergencyNote'}
               multiline
             />
           </>

@@ -126,6 +126,7 @@ describe('GPX import', () => {
   test.each([
     ['not GPX', { bytes: Buffer.from('<html></html>') }, /not a GPX/],
     ['truncated', { bytes: GPX_OF_2_KM.subarray(0, -20) }, /incomplete/],
+    ['without points', { bytes: createGpxBytes('') }, /no route in it/],
     ['over the size limit', { bytes: GPX_OF_2_KM, sizeBytes: 31 * 1024 ** 2 }, /limit is 30 MB/],
   ])('names the cause when the file is %s', async (_, file, expectedMessage) => {
     const { importFile } = await renderNewTrip();
@@ -181,8 +182,8 @@ describe('editing an active trip', () => {
   async function renderEditTrip({ units = 'metric' } = {}) {
     const { phones, tripId } = await createGroup({ settings: { deviationM: 151 } });
     await phones[0].services.settings.update({ units });
-    await renderApp(phones[0], { routeName: 'TripForm', params: { tripId } });
-    return { getTeammateTrip: () => phones[1].services.trips.getTrip(tripId) };
+    const { platform } = await renderApp(phones[0], { routeName: 'TripForm', params: { tripId } });
+    return { platform, getTeammateTrip: () => phones[1].services.trips.getTrip(tripId) };
   }
 
   test('sends a changed threshold to teammates and keeps the route', async () => {
@@ -195,6 +196,16 @@ describe('editing an active trip', () => {
       lostContactMin: 45,
       routeSummary: { name: 'Test route' },
     });
+  });
+
+  test('sends a replaced route to teammates', async () => {
+    const { platform, getTeammateTrip } = await renderEditTrip();
+    platform.setPickedFile({ name: 'route.gpx', bytes: GPX_OF_2_KM });
+
+    await pressButton('Import GPX');
+    await pressButton('Save changes');
+
+    expect(getTeammateTrip().routeSummary.lengthM).toBeCloseTo(2000, -1);
   });
 
   test('removes the route for teammates', async () => {

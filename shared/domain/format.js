@@ -5,7 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../functions/contract/
 export const METERS_PER_FOOT = 0.3048;
 export const METERS_PER_MILE = 1609.344;
 
-const UNIT_SYSTEMS = {
+export const UNIT_SYSTEMS = {
   metric: { short: { symbol: 'm', sizeM: 1 }, long: { symbol: 'km', sizeM: 1000 } },
   imperial: {
     short: { symbol: 'ft', sizeM: METERS_PER_FOOT },
@@ -90,5 +90,6 @@ export function getInitials(name) {
   // Destructuring iterates by code point, so it does not split a surrogate pair.
   const [firstInitial = '?'] = words[0];
   const [lastInitial = ''] = words.length > 1 ? words[words.length - 1] : '';
-  return (firstInitial + lastInitial).toUpperCase();
+  const labelNumber = name.match(/ \((\d{1,2})\)$/)?.[1];
+  return (firstInitial + (labelNumber ?? lastInitial)).toUpperCase();
 }

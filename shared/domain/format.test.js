@@ -85,6 +85,7 @@ test.each([
   ['ana', 'A'],
   ['Ana Maria Kovač', 'AK'],
   ['Ana (2)', 'A2'],
+  ['Ana (12)', 'A12'],
   ["Sean O'Neill", 'SO'],
   ['E\u0301mile', 'É'],
   ['𠮷田', '𠮷'],

@@ -1,0 +1,47 @@
+import orderBy from 'lodash/orderBy.js';
+
+import { formatDateTime, formatPercent } from '../../shared/domain/format.js';
+import { isPastTrip } from '../../shared/domain/trip.js';
+import { STATUS_BADGES } from '../team/teamText.js';
+import { formatReadinessKeys } from './memberStatus.js';
+
+const TONES_BY_URGENCY = ['danger', 'warning', 'neutral', 'success'];
+
+function getBadge({ alerts, contact, isReady, readinessRatio }) {
+  const alert = alerts.find(({ type }) => type === 'sos') ?? alerts[0];
+  if (alert) return STATUS_BADGES[alert.type];
+  if (contact?.isSharing) return { label: 'Sharing', tone: 'success' };
+  if (contact) return { label: 'No update', tone: 'warning' };
+  if (readinessRatio === null) return { label: 'Not checked', tone: 'neutral' };
+  if (isReady) return { label: 'Ready', tone: 'success' };
+  return { label: `${formatPercent(readinessRatio)} ready`, tone: 'warning' };
+}
+
+function getStatusCard(status) {
+  const { member, isSelf, contact, checkedAt, missingKeys } = status;
+  return {
+    member,
+    badge: getBadge(status),
+    warning: missingKeys.length > 0 && `Needs ${formatReadinessKeys(missingKeys)}`,
+    detail: contact ? contact.text : !isSelf && checkedAt && `As of ${formatDateTime(checkedAt)}`,
+    isHollow: contact?.isSharing === false,
+  };
+}
+
+function getFormerMemberCard(member) {
+  return {
+    member,
+    badge: { label: member.isRemoved ? 'Removed' : 'Left' },
+    detail: formatDateTime(member.leftAt),
+    isHollow: true,
+  };
+}
+
+/** Returns the props of each MemberCard: problems first, former members last. */
+export function getMemberCards(trip, statuses) {
+  const currentCards = isPastTrip(trip)
+    ? statuses.map(({ member }) => ({ member }))
+    : orderBy(statuses.map(getStatusCard), ({ badge }) => TONES_BY_URGENCY.indexOf(badge.tone));
+  const formerMembers = trip.members.filter((member) => member.leftAt !== null);
+  return [...currentCards, ...formerMembers.map(getFormerMemberCard)];
+}
