@@ -1,15 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { usePlatform } from '../../global/platformContext.js';
 import { colors, radii } from '../../global/theme.js';
 import { parseInviteLink } from '../../shared/domain/invite.js';
+import { Columns } from '../ui/Columns.js';
 import { FieldError } from '../ui/FieldError.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
 
+const MAX_FRAME_HEIGHT = 360;
+
 export function InviteScanner({ onCode }) {
   const { QrScanner, openSettings, vibrate } = usePlatform();
+  const { height } = useWindowDimensions();
   const [isDenied, setIsDenied] = useState(false);
   const [error, setError] = useState(null);
 
@@ -36,19 +40,24 @@ export function InviteScanner({ onCode }) {
   }
 
   return (
-    <>
-      <Text color="secondaryText">Point the camera at the QR code on a teammate’s phone.</Text>
-      <View style={styles.frame}>
-        <QrScanner onScan={handleScan} onDenied={() => setIsDenied(true)} style={styles.camera} />
-      </View>
-      <FieldError message={error} />
-    </>
+    <Columns
+      first={
+        <View style={[styles.frame, { height: Math.min(MAX_FRAME_HEIGHT, height / 2) }]}>
+          <QrScanner onScan={handleScan} onDenied={() => setIsDenied(true)} style={styles.camera} />
+        </View>
+      }
+      second={
+        <>
+          <FieldError message={error} />
+          <Text color="secondaryText">Point the camera at the QR code on a teammate’s phone.</Text>
+        </>
+      }
+    />
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    height: 280,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.mutedSurface,

@@ -29,7 +29,7 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
           <Button label="Type the code" variant="secondary" onPress={() => setIsScanning(false)} />
         }
       >
-        <Columns first={<InviteScanner onCode={joinScannedCode} />} />
+        <InviteScanner onCode={joinScannedCode} />
       </FormScreen>
     );
   }
@@ -82,8 +82,9 @@ export function JoinForm({ initialCode, onJoined, onClose }) {
               />
             </ButtonRow>
             <Text variant="metadata">
-              Ask the organizer for the 6-character code, or paste their whole invite. Teammates see
-              your position only while the trip is under way.
+              {!initialCode &&
+                'Ask the organizer for the 6-character code, or paste their whole invite. '}
+              Teammates see your position only while the trip is under way.
             </Text>
           </>
         }

@@ -9,12 +9,16 @@ import { useAsyncAction } from '../ui/useAsyncAction.js';
 import { applyCodeInput } from './applyCodeInput.js';
 
 export function useJoinForm({ initialCode, onJoined }) {
-  const { membership } = useServices();
+  const { membership, trips } = useServices();
   const { readClipboardText } = usePlatform();
   const savedJoinCode = useServiceState('settings', (state) => state.savedJoinCode);
   const [code, setCode] = useState(initialCode ?? savedJoinCode ?? '');
   const [inputError, setInputError] = useState(null);
-  const join = useAsyncAction(async (joinCode) => onJoined(await membership.joinTrip(joinCode)));
+  const join = useAsyncAction(async (joinCode) => {
+    // A member who opens their invite again needs no connection.
+    const joinedTrip = trips.listOpenTrips().find((trip) => trip.joinCode === joinCode);
+    onJoined(joinedTrip?.id ?? (await membership.joinTrip(joinCode)));
+  });
 
   function replaceCode(nextCode) {
     join.clearError();

@@ -95,6 +95,16 @@ describe('offline', () => {
     expect(screen.getByRole('button', { name: /^2 joined/ })).toBeOnTheScreen();
   });
 
+  test('opens a trip that this member has already joined', async () => {
+    const { phones, joinCode } = await createGroup({ isStarted: false });
+    await phones[1].setIsOnline(false);
+    await renderApp(phones[1], { routeName: 'Join' });
+
+    await submitCode(joinCode);
+
+    expect(screen.getByRole('heading', { name: 'Lake loop' })).toBeOnTheScreen();
+  });
+
   test('keeps the code on Trips for a later retry', async () => {
     const phone = await submitCodeOffline();
     await pressButton('Close');
