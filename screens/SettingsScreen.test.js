@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createGroup } from '../tests/support/createGroup.js';
 import { renderApp } from '../tests/support/renderApp.js';
@@ -13,12 +13,6 @@ async function renderSettings() {
   const [ana, ben] = group.phones;
   await renderApp(ben, { routeName: 'Settings' });
   return { ...group, ana, ben };
-}
-
-function turnOnHealthSharing() {
-  return runInAct(() =>
-    fireEvent(screen.getByLabelText('Share heart rate and steps'), 'valueChange', true),
-  );
 }
 
 async function deleteAllData() {
@@ -51,20 +45,20 @@ test('shows distances in miles after choosing imperial units', async () => {
 
 test('turns health sharing on when the permission is granted', async () => {
   await renderSettings();
-  expect(screen.getByLabelText('Share heart rate and steps')).toHaveProp('value', false);
+  expect(screen.getByRole('switch')).not.toBeChecked();
 
-  await turnOnHealthSharing();
+  await pressByRole('switch', /Share heart rate/);
 
-  expect(screen.getByLabelText('Share heart rate and steps')).toHaveProp('value', true);
+  expect(screen.getByRole('switch')).toBeChecked();
 });
 
 test('leaves health sharing off and says why when the permission is denied', async () => {
   const { ben } = await renderSettings();
   ben.health.setPermission('denied');
 
-  await turnOnHealthSharing();
+  await pressByRole('switch', /Share heart rate/);
 
-  expect(screen.getByLabelText('Share heart rate and steps')).toHaveProp('value', false);
+  expect(screen.getByRole('switch')).not.toBeChecked();
   expect(screen.getByRole('alert')).toHaveTextContent(/health/i);
 });
 
@@ -92,6 +86,24 @@ describe('"Delete all my data"', () => {
 
     expect(screen.getByText(/teammates’ phones keep their own history/)).toBeOnTheScreen();
     expect(ben.services.trips.listTrips()).toHaveLength(1);
+  });
+
+  test('warns the organizer of an active trip that it ends for everyone', async () => {
+    const [ana] = (await createGroup()).phones;
+    await renderApp(ana, { routeName: 'Settings' });
+
+    await pressButton(/Delete all my data/);
+
+    expect(screen.getByText(/It ends for everyone/)).toBeOnTheScreen();
+  });
+
+  test('warns that an open SOS is deleted too', async () => {
+    const { ben } = await renderSettings();
+    await runInAct(() => ben.services.alertActions.raiseSos());
+
+    await pressButton(/Delete all my data/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Your SOS is on/);
   });
 
   test('ends at an empty Onboarding', async () => {

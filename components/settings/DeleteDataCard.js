@@ -1,4 +1,6 @@
-import { useServices, useServiceState } from '../../global/servicesContext.js';
+import { useServices } from '../../global/servicesContext.js';
+import { useCurrentTrip } from '../live/useCurrentTrip.js';
+import { useOwnSos } from '../sos/useOwnSos.js';
 import { useIsOffline } from '../status/useIsOffline.js';
 import { useConfirmedAction } from '../trips/useConfirmedAction.js';
 import { Card } from '../ui/Card.js';
@@ -8,7 +10,8 @@ import { Notice } from '../ui/Notice.js';
 
 export function DeleteDataCard() {
   const services = useServices();
-  const isOnTrip = useServiceState('trips', (state) => state.currentTripId !== null);
+  const currentTrip = useCurrentTrip();
+  const ownSos = useOwnSos();
   const isOffline = useIsOffline();
   const deletion = useConfirmedAction(() => services.deletion.deleteAllData());
 
@@ -31,11 +34,22 @@ export function DeleteDataCard() {
         message="Your name, trips, positions and maps are erased from this phone and from the server. Trips that you organize end, and your Family Share links stop working. Your teammates’ phones keep their own history. This cannot be undone."
         confirmLabel="Delete everything"
       >
-        {isOnTrip && (
+        {ownSos && (
+          <Notice
+            tone="danger"
+            title="Your SOS is on"
+            message="It is deleted too, and may never reach your team."
+          />
+        )}
+        {currentTrip && (
           <Notice
             tone="warning"
             title="You are on a trip"
-            message="Your team will no longer see you, and you will not be able to send them an SOS."
+            message={
+              currentTrip.isOrganizer
+                ? 'It ends for everyone, so your whole team loses positions, alerts and SOS.'
+                : 'Your team will no longer see you, and you will not be able to send them an SOS.'
+            }
           />
         )}
         {isOffline && (

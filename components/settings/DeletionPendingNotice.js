@@ -9,9 +9,9 @@ export function DeletionPendingNotice() {
   return (
     <Notice
       tone="warning"
-      icon="cloud-off-outline"
+      icon="cloud-clock-outline"
       title="Your old data is still on the server"
-      message="It is deleted the next time you are online, so keep the app until this message is gone."
+      message="It is deleted as soon as the server can be reached. Keep the app until this message is gone."
     />
   );
 }

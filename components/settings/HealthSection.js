@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import { useServices, useServiceState } from '../../global/servicesContext.js';
 import { colors } from '../../global/theme.js';
@@ -9,8 +9,6 @@ import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
-const LABEL = 'Share heart rate and steps';
-
 export function HealthSection() {
   const { health } = useServices();
   const isEnabled = useServiceState('settings', (state) => state.isHealthEnabled);
@@ -20,18 +18,21 @@ export function HealthSection() {
     <Section title="Health">
       <Card>
         <ListRow
+          role="switch"
+          aria-checked={isEnabled}
           icon="heart-pulse"
-          title={LABEL}
+          title="Share heart rate and steps"
           subtitle="With teammates only, during a trip. Nothing is read while this is off."
+          hasChevron={false}
+          onPress={() => update.run(!isEnabled)}
           trailing={
-            <Switch
-              aria-label={LABEL}
-              value={isEnabled}
-              disabled={update.isPending}
-              trackColor={{ false: colors.controlBorder, true: colors.action }}
-              thumbColor={colors.surface}
-              onValueChange={update.run}
-            />
+            <View aria-hidden style={styles.indicator}>
+              <Switch
+                value={isEnabled}
+                trackColor={{ false: colors.controlBorder, true: colors.action }}
+                thumbColor={colors.surface}
+              />
+            </View>
           }
         />
       </Card>
@@ -39,3 +40,6 @@ export function HealthSection() {
     </Section>
   );
 }
+
+// The whole row is the switch, because a Switch alone is smaller than a touch target.
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
