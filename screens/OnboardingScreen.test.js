@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createSinglePhone } from '../tests/support/createSinglePhone.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { fillField, pressButton, pressByRole, runInAct } from '../tests/support/screenActions.js';
 
 jest.useFakeTimers();
+
+afterEach(() => jest.restoreAllMocks());
 
 async function renderFreshInstall({ permission = 'undetermined' } = {}) {
   const phone = await createSinglePhone({ displayName: null });
@@ -98,4 +100,14 @@ test('requests no permission after "Not now"', async () => {
 
   expect(screen.getByText('Hi, Ana')).toBeOnTheScreen();
   expect(await phone.location.getStatus()).toMatchObject({ permission: 'undetermined' });
+});
+
+test('leaves declining to the system prompt on iOS', async () => {
+  await renderFreshInstall();
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await submitName('Ana');
+
+  expect(screen.getByRole('heading', { name: 'Let your team find you' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Not now|Allow access/ })).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { useServices } from '../../global/servicesContext.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
-/** Returns the action that ends onboarding. A denied permission does not prevent that. */
+/** Returns the action that ends onboarding. A denied or failed request does not prevent that. */
 export function useOnboardingCompletion() {
   const { device, settings } = useServices();
 
@@ -14,7 +14,7 @@ export function useOnboardingCompletion() {
   }
 
   return useAsyncAction(async ({ shouldRequestPermissions }) => {
-    if (shouldRequestPermissions) await requestPermissions();
+    if (shouldRequestPermissions) await requestPermissions().catch(console.warn);
     await settings.update({ isOnboarded: true });
   });
 }
