@@ -44,6 +44,31 @@ test("names a teammate's SOS ahead of newer alerts", async () => {
   expect(screen.getByText('SOS from Ben')).toBeOnTheScreen();
 });
 
+test('shows the distance to the sender of an SOS instead of the nearest teammate', async () => {
+  const { phones, clock } = await renderWatch({ names: ['Ana', 'Ben', 'Chloe'] });
+  const [ana, ben, chloe] = phones;
+  await ana.reportFix({ eastM: 0 });
+  await ben.reportFix({ eastM: 20 });
+  await chloe.reportFix({ eastM: 900 });
+
+  await chloe.services.alertActions.raiseSos();
+  await act(() => clock.advance(10 * SECOND_MS));
+
+  expect(screen.getByText('900 m')).toBeOnTheScreen();
+});
+
+test('shows no distance when the sender of an SOS has no position', async () => {
+  const { phones, clock } = await renderWatch({ names: ['Ana', 'Ben', 'Chloe'] });
+  const [ana, ben, chloe] = phones;
+  await ana.reportFix({ eastM: 0 });
+  await ben.reportFix({ eastM: 20 });
+
+  await chloe.services.alertActions.raiseSos();
+  await act(() => clock.advance(10 * SECOND_MS));
+
+  expect(screen.getByText('No position known')).toBeOnTheScreen();
+});
+
 test("shows a teammate's SOS during the wearer's own", async () => {
   const { phones, clock } = await renderWatch();
 

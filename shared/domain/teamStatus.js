@@ -1,8 +1,10 @@
 import groupBy from 'lodash/groupBy.js';
+import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { ALERT_TYPES } from '../../functions/contract/schemas.js';
 import { getBreakEndsAt } from './breaks.js';
+import { formatDistance } from './format.js';
 import { getBearingDeg, getDistanceM } from './geo.js';
 import { isLowBattery } from './readiness.js';
 import { getCurrentMembers, isStale } from './trip.js';
@@ -53,13 +55,34 @@ export function getTeam({ trip, openAlerts, newestByMemberId, tracksByMemberId, 
   return sortBy(entries, [getUrgencyRank, ({ label }) => label.toLowerCase()]);
 }
 
+/** Returns an entry of `getTeam`, or null. A stale one counts only when no teammate is fresh. */
+export function findNearestTeammate(entries, ownMemberId) {
+  const [[self], teammates] = partition(
+    entries.filter(({ position }) => position !== null),
+    ({ memberId }) => memberId === ownMemberId,
+  );
+  if (!self) return null;
+  const [nearestTeammate = null] = sortBy(teammates, [
+    ({ isFresh }) => !isFresh,
+    ({ position }) => getDistanceM(self.position, position),
+  ]);
+  return nearestTeammate;
+}
+
+export function isImprecise(position) {
+  return position.accuracyM > MAX_EXACT_ACCURACY_M;
+}
+
 /** Returns where `position` lies from `ownPosition`, or null unless both are known. */
 export function getRelativePosition({ position, ownPosition, now }) {
   if (!position || !ownPosition) return null;
-  const worstAccuracyM = Math.max(position.accuracyM, ownPosition.accuracyM);
   return {
     distanceM: getDistanceM(ownPosition, position),
     bearingDeg: getBearingDeg(ownPosition, position),
-    isApproximate: isStale(ownPosition, now) || worstAccuracyM > MAX_EXACT_ACCURACY_M,
+    isApproximate: isStale(ownPosition, now) || isImprecise(ownPosition) || isImprecise(position),
   };
+}
+
+export function formatRelativeDistance({ distanceM, isApproximate }, units) {
+  return `${isApproximate ? '~' : ''}${formatDistance(distanceM, units)}`;
 }

@@ -4,20 +4,22 @@ import * as v from 'valibot';
 
 import { timeSchema, uuidSchema } from '../../functions/contract/schemas.js';
 
+const teammateSchema = v.object({
+  label: v.string(),
+  distanceText: v.string(),
+  bearingText: v.string(),
+  /** The age of the older of the two positions that the distance is measured between. */
+  ageMs: v.number(),
+});
+
 const summarySchema = v.object({
   tripName: v.string(),
   hasTripEnded: v.boolean(),
   isOnline: v.boolean(),
   hasOwnPosition: v.boolean(),
-  nearestTeammate: v.nullable(
-    v.object({
-      label: v.string(),
-      distanceText: v.string(),
-      bearingText: v.string(),
-      /** The age of the older of the two positions that the distance is measured between. */
-      ageMs: v.number(),
-    }),
-  ),
+  nearestTeammate: v.nullable(teammateSchema),
+  /** The sender of the first of `alerts`, if that is an SOS and its distance is known. */
+  sosSender: v.nullable(teammateSchema),
   /** The open alerts other than `ownSos`, most urgent first. */
   alerts: v.array(
     v.object({ id: v.string(), title: v.string(), isSos: v.boolean(), shouldVibrate: v.boolean() }),

@@ -1,41 +1,47 @@
 import sortBy from 'lodash/sortBy.js';
-import truncate from 'lodash/truncate.js';
 
+import { getAlertPosition } from './alertDetails.js';
 import { getAlertTitle, getMemberLabel, getSosStatusText } from './alerts/alertText.js';
-import { formatBearing, formatDistance } from './format.js';
-import { getBearingDeg, getDistanceM } from './geo.js';
-import { getCurrentMembers, isStale } from './trip.js';
+import { formatBearing } from './format.js';
+import { shortenLabel } from './shortLabel.js';
+import {
+  findNearestTeammate,
+  formatRelativeDistance,
+  getRelativePosition,
+  getTeam,
+} from './teamStatus.js';
 
 // A longer name would push the kind of alert off the watch's single line.
-const MAX_TITLE_LABEL_LENGTH = 10;
+const MAX_TITLE_NAME_LENGTH = 10;
 
-/** A stale position counts only when no teammate has a fresh one. */
-function findNearestTeammate({ trip, ownMemberId, newestByMemberId, units, now }) {
+/** Returns null unless both `position` and the wearer's own position are known. */
+function summarizeTeammate({ memberId, position }, phoneState) {
+  const { trip, ownMemberId, newestByMemberId, units, now } = phoneState;
   const ownPosition = newestByMemberId[ownMemberId];
-  if (!ownPosition) return null;
-
-  const teammates = getCurrentMembers(trip)
-    .filter(({ memberId }) => memberId !== ownMemberId && newestByMemberId[memberId])
-    .map(({ memberId, label }) => {
-      const position = newestByMemberId[memberId];
-      return { label, position, distanceM: getDistanceM(ownPosition, position) };
-    });
-  const [nearest] = sortBy(teammates, [({ position }) => isStale(position, now), 'distanceM']);
-  if (!nearest) return null;
+  const relativePosition = getRelativePosition({ position, ownPosition, now });
+  if (!relativePosition) return null;
 
   return {
-    label: nearest.label,
-    distanceText: formatDistance(nearest.distanceM, units),
-    bearingText: formatBearing(getBearingDeg(ownPosition, nearest.position)),
-    ageMs: now - Math.min(ownPosition.recordedAt, nearest.position.recordedAt),
+    label: getMemberLabel(trip, memberId),
+    distanceText: formatRelativeDistance(relativePosition, units),
+    bearingText: formatBearing(relativePosition.bearingDeg),
+    ageMs: now - Math.min(ownPosition.recordedAt, position.recordedAt),
   };
 }
 
+function summarizeNearestTeammate(phoneState) {
+  const entries = getTeam({ ...phoneState, tracksByMemberId: {} });
+  const teammate = findNearestTeammate(entries, phoneState.ownMemberId);
+  return teammate && summarizeTeammate(teammate, phoneState);
+}
+
+function summarizeSosSender(sos, phoneState) {
+  const position = getAlertPosition(sos, phoneState.newestByMemberId[sos.memberId]);
+  return summarizeTeammate({ memberId: sos.memberId, position }, phoneState);
+}
+
 function summarizeAlert(alert, { trip, ownMemberId, isAnnounced }) {
-  const memberLabel = truncate(getMemberLabel(trip, alert.memberId), {
-    length: MAX_TITLE_LABEL_LENGTH,
-    omission: '…',
-  });
+  const memberLabel = shortenLabel(getMemberLabel(trip, alert.memberId), MAX_TITLE_NAME_LENGTH);
   return {
     id: alert.id,
     title: getAlertTitle(alert, { memberLabel, isOwn: alert.memberId === ownMemberId }),
@@ -64,7 +70,8 @@ export function createWatchSummary(phoneState) {
     hasTripEnded: trip.state === 'ended',
     isOnline,
     hasOwnPosition: Boolean(newestByMemberId[ownMemberId]),
-    nearestTeammate: findNearestTeammate(phoneState),
+    nearestTeammate: summarizeNearestTeammate(phoneState),
+    sosSender: alerts[0]?.type === 'sos' ? summarizeSosSender(alerts[0], phoneState) : null,
     alerts: alerts.map((alert) => summarizeAlert(alert, phoneState)),
     ownSos: ownSos
       ? { statusText: getSosStatusText(ownSos, trip), isAcknowledged: ownSos.state !== 'active' }

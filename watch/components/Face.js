@@ -12,6 +12,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingTop: '6%',
     paddingBottom: '2%',
-    paddingHorizontal: '7%',
+    paddingHorizontal: '5%',
   },
 });

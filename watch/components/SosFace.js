@@ -2,13 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../global/theme.js';
 import { Face } from './Face.js';
-import { LINK_STATUS_TEXTS } from './linkStatusTexts.js';
+import { getConnectionWarning } from './linkStatusTexts.js';
 import { SummaryAge } from './SummaryAge.js';
 import { WatchText } from './WatchText.js';
 
-function getWarningText({ ownSos, isOnline, hasTripEnded }, linkStatus) {
-  if (linkStatus !== 'connected') return LINK_STATUS_TEXTS[linkStatus];
-  if (!isOnline) return 'Phone is offline';
+function getDeliveryWarning({ ownSos, hasTripEnded }) {
   if (ownSos.isAcknowledged) return null;
   return hasTripEnded ? 'Trip ended. The team may not be listening.' : 'Nobody has seen it yet';
 }
@@ -17,7 +15,7 @@ function getWarningText({ ownSos, isOnline, hasTripEnded }, linkStatus) {
 export function SosFace({ summary, summaryAgeMs, linkStatus }) {
   const { statusText, isAcknowledged } = summary.ownSos;
   const teammateSos = summary.alerts.find((alert) => alert.isSos);
-  const warningText = getWarningText(summary, linkStatus);
+  const warningText = getConnectionWarning(summary, linkStatus) ?? getDeliveryWarning(summary);
 
   return (
     <Face>

@@ -22,10 +22,10 @@ export function SosHoldButton({ onComplete }) {
         color="dangerFill"
         {...pressableProps}
       >
-        <WatchText variant="title" maxFontSizeMultiplier={1} style={styles.label}>
+        <WatchText variant="title" style={styles.label}>
           SOS
         </WatchText>
-        <WatchText variant="badge" maxFontSizeMultiplier={1}>
+        <WatchText variant="badge" allowFontScaling={false}>
           Hold 3 s
         </WatchText>
       </EdgeButton>

@@ -45,6 +45,17 @@ describe('nearest teammate', () => {
     expect(watch.getState().summary.nearestTeammate.ageMs).toBe(11 * MINUTE_MS);
   });
 
+  test('has an approximate distance when a position is imprecise', async () => {
+    const { watch, phones, clock } = await createGroupWithWatch();
+    const [ana, ben] = phones;
+    await ana.reportFix({ eastM: 0 });
+    await ben.reportFix({ eastM: 300, accuracyM: 2000 });
+
+    await clock.advance(2 * SECOND_MS);
+
+    expect(watch.getState().summary.nearestTeammate.distanceText).toBe('~300 m');
+  });
+
   test("uses the phone's units", async () => {
     const { watch, phones, clock } = await createGroupWithWatch();
     const [ana, ben] = phones;

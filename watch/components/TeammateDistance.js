@@ -5,17 +5,18 @@ import { formatAge } from '../../shared/domain/format.js';
 import { STALE_AFTER_MS } from '../../shared/domain/trip.js';
 import { WatchText } from './WatchText.js';
 
-export function NearestTeammate({ summary, summaryAgeMs, linkStatus }) {
-  if (!summary.nearestTeammate) {
+/** `teammate` is the summary's `nearestTeammate` or `sosSender`; `missingText` replaces a null one. */
+export function TeammateDistance({ teammate, missingText, summaryAgeMs, linkStatus }) {
+  if (!teammate) {
     return (
       <WatchText color="warning" style={styles.missing}>
-        {summary.hasOwnPosition ? 'No teammate position' : 'Phone has no position'}
+        {missingText}
       </WatchText>
     );
   }
 
-  const { label, distanceText, bearingText } = summary.nearestTeammate;
-  const ageMs = summary.nearestTeammate.ageMs + summaryAgeMs;
+  const { label, distanceText, bearingText } = teammate;
+  const ageMs = teammate.ageMs + summaryAgeMs;
   const isStale = ageMs > STALE_AFTER_MS;
   const color = isStale || linkStatus !== 'connected' ? 'secondaryText' : 'text';
 
@@ -30,12 +31,7 @@ export function NearestTeammate({ summary, summaryAgeMs, linkStatus }) {
         </WatchText>
       </View>
       <View style={styles.row}>
-        <WatchText
-          aria-label={`Nearest teammate: ${label}`}
-          color={color}
-          numberOfLines={1}
-          style={styles.label}
-        >
+        <WatchText color={color} numberOfLines={1} ellipsizeMode="middle" style={styles.label}>
           {label}
         </WatchText>
         <WatchText
@@ -43,7 +39,7 @@ export function NearestTeammate({ summary, summaryAgeMs, linkStatus }) {
           color={isStale ? 'warning' : 'secondaryText'}
           style={styles.age}
         >
-          {`${isStale ? 'stale, ' : ''}${formatAge(ageMs)} ago`}
+          {`${formatAge(ageMs)} ${isStale ? 'old' : 'ago'}`}
         </WatchText>
       </View>
     </>
@@ -51,7 +47,7 @@ export function NearestTeammate({ summary, summaryAgeMs, linkStatus }) {
 }
 
 const styles = StyleSheet.create({
-  missing: { marginVertical: spacing.md },
+  missing: { marginVertical: spacing.xs },
   row: {
     maxWidth: '100%',
     flexDirection: 'row',
