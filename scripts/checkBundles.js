@@ -1,10 +1,12 @@
 // Checks what a release contains, without a native build: the permissions in the native config,
-// and the source files in the iOS, Android and Wear OS bundles.
+// the linked native modules, and the source files in the iOS, Android and Wear OS bundles.
 import assert from 'node:assert/strict';
 import path from 'node:path';
 
+import difference from 'lodash/difference.js';
+
 import { checkNativeConfig } from './bundles/checkNativeConfig.js';
-import { exportBundle } from './bundles/expoCli.js';
+import { exportBundle, listLinkedPackageNames } from './bundles/expoCli.js';
 
 const phoneDirectory = path.join(import.meta.dirname, '..');
 const watchDirectory = path.join(phoneDirectory, 'watch');
@@ -32,6 +34,12 @@ function isDevelopmentPath(sourcePath) {
 
 await checkNativeConfig({ phoneDirectory, watchDirectory });
 console.log('Native config: permissions and background modes are as expected');
+
+const releasePackageNames = listLinkedPackageNames(phoneDirectory);
+const devPackageNames = listLinkedPackageNames(path.join(phoneDirectory, 'dev'));
+assert.ok(!releasePackageNames.includes('expo-dev-client'), 'The release links expo-dev-client');
+assert.deepEqual(difference(releasePackageNames, devPackageNames), []);
+console.log('Native modules: a development build links all that the release does');
 
 for (const { name, projectDirectory, platform, entryPath } of BUNDLES) {
   const sourcePaths = exportBundle(projectDirectory, platform);

@@ -74,7 +74,9 @@ async function checkAndroidManifest(projectDirectory, appManifest, expectedPermi
     mergePermissions([appManifest, ...libraryManifests]),
     expectedPermissions.toSorted(),
   );
-  assert.deepEqual(listElementNames(appManifest.manifest.application[0].service), [
+  const [application] = appManifest.manifest.application;
+  assert.equal(application.$['android:supportsRtl'], 'false');
+  assert.deepEqual(listElementNames(application.service), [
     'com.wearconnectivity.WearConnectivityTask',
   ]);
 }

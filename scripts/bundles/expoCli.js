@@ -8,8 +8,8 @@ const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
 };
 
-function runExpo(projectDirectory, args) {
-  return execFileSync('npx', ['expo', ...args], {
+function runNpx(projectDirectory, args) {
+  return execFileSync('npx', args, {
     cwd: projectDirectory,
     env: EXPO_ENVIRONMENT,
     encoding: 'utf8',
@@ -19,8 +19,14 @@ function runExpo(projectDirectory, args) {
 
 /** Returns the Android manifest, Info.plist and entitlements that the config plugins produce. */
 export function introspectNativeConfig(projectDirectory) {
-  const output = runExpo(projectDirectory, ['config', '--type', 'introspect', '--json']);
+  const output = runNpx(projectDirectory, ['expo', 'config', '--type', 'introspect', '--json']);
   return JSON.parse(output)._internal.modResults;
+}
+
+/** Returns the names of the Expo packages whose native code an Android build contains. */
+export function listLinkedPackageNames(projectDirectory) {
+  const args = ['expo-modules-autolinking', 'resolve', '--platform', 'android', '--json'];
+  return JSON.parse(runNpx(projectDirectory, args)).modules.map(({ packageName }) => packageName);
 }
 
 /** Exports a release bundle to dist/ and returns its source files, relative to the repository. */
@@ -28,7 +34,8 @@ export function exportBundle(projectDirectory, platform) {
   const outputDirectory = path.join(projectDirectory, 'dist', platform);
   // React Native ships no Hermes compiler for Linux on Arm.
   const canCompileBytecode = process.platform !== 'linux' || process.arch === 'x64';
-  runExpo(projectDirectory, [
+  runNpx(projectDirectory, [
+    'expo',
     'export',
     '--source-maps',
     ...['--platform', platform],

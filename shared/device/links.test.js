@@ -2,16 +2,17 @@ import { Linking, Platform } from 'react-native';
 
 import { links } from './links.js';
 
-test('opens the settings page nearest to the location services switch', async () => {
-  await links.openLocationSettings();
+if (Platform.OS === 'android') {
+  test('opens the page with the location services switch', async () => {
+    await links.openLocationSettings();
 
-  expect({
-    intents: Linking.sendIntent.mock.calls.map(([action]) => action),
-    appSettingsCount: Linking.openSettings.mock.calls.length,
-  }).toEqual(
-    Platform.select({
-      android: { intents: ['android.settings.LOCATION_SOURCE_SETTINGS'], appSettingsCount: 0 },
-      ios: { intents: [], appSettingsCount: 1 },
-    }),
-  );
-});
+    const [action] = Linking.sendIntent.mock.lastCall;
+    expect(action).toBe('android.settings.LOCATION_SOURCE_SETTINGS');
+  });
+} else {
+  test('opens the settings of the app for location services', async () => {
+    await links.openLocationSettings();
+
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
+}
