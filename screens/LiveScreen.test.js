@@ -4,8 +4,11 @@ import { MINUTE_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
 import { renderApp } from '../tests/support/renderApp.js';
+import { pressButton } from '../tests/support/screenActions.js';
+import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
+beforeAll(setPhoneWindow);
 
 const LIVE = { routeName: 'Live' };
 
@@ -19,6 +22,15 @@ test('says that no trip is under way before the start', async () => {
   await renderApp(ana, LIVE);
 
   expect(screen.getByRole('heading', { name: 'No trip is under way' })).toBeOnTheScreen();
+});
+
+test('leads a teammate to early tracking before the start', async () => {
+  const [, ben] = (await createGroup({ isStarted: false })).phones;
+  await renderApp(ben, LIVE);
+
+  await pressButton('Open the trip');
+
+  expect(screen.getByRole('button', { name: 'Start tracking on this phone' })).toBeOnTheScreen();
 });
 
 describe('the team list', () => {
@@ -63,6 +75,15 @@ describe('the team list', () => {
 
     expect(screen.getByText('~300 m')).toBeOnTheScreen();
     expect(screen.getByText('Your position is 8 min old')).toBeOnTheScreen();
+  });
+
+  test("shows the uncertainty of a teammate's approximate position", async () => {
+    const [ana, ben] = (await createGroup()).phones;
+    await ben.reportFix({ accuracyM: 2000 });
+
+    await renderApp(ana, LIVE);
+
+    expect(screen.getByText('Accurate to 2.0 km')).toBeOnTheScreen();
   });
 
   test('renders only the row of the teammate whose position arrives', async () => {
@@ -156,6 +177,20 @@ describe('the sharing count', () => {
     expect(screen.getByText('0 of 2 sharing')).toBeOnTheScreen();
   });
 
+  test('omits this phone while it tracks before the start', async () => {
+    const {
+      phones: [, ben],
+      tripId,
+    } = await createGroup({ isStarted: false });
+    await ben.services.membership.startTrackingEarly(tripId);
+    await renderApp(ben, LIVE);
+
+    await act(() => ben.reportFix());
+
+    expect(screen.getByText('0 of 2 sharing')).toBeOnTheScreen();
+    expect(screen.getByText('Tracking on this phone only')).toBeOnTheScreen();
+  });
+
   test('is replaced by the connection state while offline', async () => {
     const [ana] = (await createGroup()).phones;
     await ana.setIsOnline(false);
@@ -184,6 +219,16 @@ describe('notices', () => {
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
     expect(platform.getCalls('openSettings')).toHaveLength(1);
+  });
+
+  test('the own position is not presented as shared while offline', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.setIsOnline(false);
+    await ana.reportFix();
+
+    await renderApp(ana, LIVE);
+
+    expect(screen.getByText('0 s ago · Your team may not see where you are')).toBeOnTheScreen();
   });
 
   test('a failed database write is shown', async () => {

@@ -1,15 +1,17 @@
 import { useNow } from '../../global/useNow.js';
 import { formatAge } from '../../shared/domain/format.js';
-import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { AlertCard } from '../alerts/AlertCard.js';
+import { BreakNotice } from '../breaks/BreakNotice.js';
 import { LocationNotices } from '../status/LocationNotices.js';
 import { NotificationNotice } from '../status/NotificationNotice.js';
 import { StorageNotice } from '../status/StorageNotice.js';
 import { Notice } from '../ui/Notice.js';
+import { SunsetNotice } from './SunsetNotice.js';
 
 /** What this member should know about their own phone and status, most urgent first. */
-export function LiveNotices({ trip, team: { self, openAlerts } }) {
+export function LiveNotices({ trip, team }) {
   const now = useNow();
+  const { self, openAlerts } = team;
 
   // The banner already shows an SOS.
   const ownAlert = openAlerts.find(
@@ -36,12 +38,8 @@ export function LiveNotices({ trip, team: { self, openAlerts } }) {
           message="Your positions are sent once this phone hears that the trip has started."
         />
       )}
-      {self.breakEndsAt !== null && (
-        <Notice
-          icon="coffee-outline"
-          title={`On a break until ${formatTimeOrDateTime(self.breakEndsAt, now)}`}
-        />
-      )}
+      <SunsetNotice trip={trip} self={self} />
+      <BreakNotice trip={trip} team={team} />
     </>
   );
 }

@@ -44,6 +44,7 @@ function renderDetailPane({ trip, team, selection }) {
 export function TeamPane({ trip, team, selection }) {
   const navigation = useNavigation();
   const detailPane = renderDetailPane({ trip, team, selection });
+  const openTrip = () => navigation.navigate('TripDetail', { tripId: trip.id });
 
   return (
     <View style={styles.fill}>
@@ -66,12 +67,17 @@ export function TeamPane({ trip, team, selection }) {
                 icon="account-plus-outline"
                 title="No teammates yet"
                 subtitle="Nobody gets your alerts or SOS. Share the join code."
-                onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+                onPress={openTrip}
               />
             </Card>
           }
           ListFooterComponent={
-            <OwnStatusSection trip={trip} team={team} onSelectMember={selection.selectMember} />
+            <OwnStatusSection
+              trip={trip}
+              self={team.self}
+              onSelectMember={selection.selectMember}
+              onOpenTrip={openTrip}
+            />
           }
         />
       </View>
@@ -82,7 +88,7 @@ export function TeamPane({ trip, team, selection }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { gap: spacing.sm, paddingTop: spacing.md },
+  header: { gap: spacing.sm, paddingTop: spacing.sm },
   // The toolbar's touch targets already have padding of their own.
   toolbar: { marginTop: -spacing.sm },
 });

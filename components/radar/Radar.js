@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '../../global/theme.js';
-import { Icon } from '../ui/Icon.js';
+import { PaneMessage } from '../live/PaneMessage.js';
 import { IconButton } from '../ui/IconButton.js';
 import { Text } from '../ui/Text.js';
 import { RadarPlot } from './RadarPlot.js';
@@ -14,7 +14,7 @@ function getOrientationText({ isCompassOn, headingDeg }) {
 }
 
 /** Shows teammates by distance and bearing from this phone. It needs no tiles and no WebView. */
-export function Radar({ team, selectedMemberId, onSelectMembers, style }) {
+export function Radar({ team, selectedMemberIds, onSelectMembers, style }) {
   const [viewport, setViewport] = useState(null);
   const [isCompassOn, setIsCompassOn] = useState(false);
   const headingDeg = useHeading(isCompassOn);
@@ -32,7 +32,7 @@ export function Radar({ team, selectedMemberId, onSelectMembers, style }) {
               team={team}
               viewport={viewport}
               headingDeg={headingDeg ?? 0}
-              selectedMemberId={selectedMemberId}
+              selectedMemberIds={selectedMemberIds}
               onSelectMembers={onSelectMembers}
             />
           )}
@@ -49,11 +49,10 @@ export function Radar({ team, selectedMemberId, onSelectMembers, style }) {
           />
         </>
       ) : (
-        <View style={styles.empty}>
-          <Icon name="crosshairs-question" size={36} color="secondaryText" />
-          <Text variant="label">Waiting for your position</Text>
-          <Text variant="metadata">The radar measures from where you are.</Text>
-        </View>
+        <PaneMessage
+          title="Waiting for your position"
+          message="The radar measures from where you are."
+        />
       )}
     </View>
   );
@@ -69,5 +68,4 @@ const styles = StyleSheet.create({
   orientation: { position: 'absolute', top: spacing.md, left: spacing.lg },
   compassButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   compassOn: { backgroundColor: colors.actionSoft },
-  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
 });

@@ -2,8 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createGroup } from '../../tests/support/createGroup.js';
 import { renderApp } from '../../tests/support/renderApp.js';
+import { setPhoneWindow } from '../../tests/support/windowSize.js';
 
 jest.useFakeTimers();
+beforeAll(setPhoneWindow);
 
 /** Gives the radar its center at (200, 200) and a radius of 174. A marker's frame is 48 wide. */
 async function renderRadar(phone, options) {
@@ -54,6 +56,19 @@ test('lists only the teammates of a merged marker when it is pressed', async () 
 
   expect(screen.getAllByLabelText(/^(Ben|Chloe), /)).toHaveLength(2);
   expect(screen.queryByLabelText(/^Dev, /)).toBeNull();
+});
+
+test('fits the range to a selected teammate and counts those beyond it', async () => {
+  const [ana, ben, chloe] = (await createGroup({ names: ['Ana', 'Ben', 'Chloe'] })).phones;
+  await ana.reportFix();
+  await ben.reportFix({ eastM: 299.9 });
+  await chloe.reportFix({ eastM: 3000 });
+  await renderRadar(ana);
+
+  fireEvent.press(screen.getByLabelText('Radar marker: Ben'));
+
+  expect(screen.getByLabelText('Radar marker: Ben')).toHaveStyle({ left: 350, top: 176 });
+  expect(screen.getByText('1 farther away')).toBeOnTheScreen();
 });
 
 test('draws no marker until this phone has a position', async () => {

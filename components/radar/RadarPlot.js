@@ -1,3 +1,4 @@
+import partition from 'lodash/partition.js';
 import { StyleSheet } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
@@ -19,7 +20,8 @@ import { RadarRings } from './RadarRings.js';
 /** Leaves room outside the outer ring for the north mark and for half a marker. */
 const RING_MARGIN = 26;
 
-export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSelectMembers }) {
+/** The range fits the teammates in `selectedMemberIds`, or else the whole team. */
+export function RadarPlot({ team, viewport, headingDeg, selectedMemberIds, onSelectMembers }) {
   const units = useServiceState('settings', (state) => state.units);
   const now = useNow();
 
@@ -33,11 +35,18 @@ export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSele
 
   const center = { x: viewport.width / 2, y: viewport.height / 2 };
   const radius = Math.max(Math.min(center.x, center.y) - RING_MARGIN, 0);
-  const maxDistanceM = Math.max(0, ...targets.map(({ distanceM }) => distanceM));
+  const isSelected = ({ memberId }) => selectedMemberIds.includes(memberId);
+  const fittedTargets = targets.some(isSelected) ? targets.filter(isSelected) : targets;
+  const maxDistanceM = Math.max(0, ...fittedTargets.map(({ distanceM }) => distanceM));
   const ringDistancesM = getRingDistancesM(maxDistanceM, units);
   const rangeM = ringDistancesM.at(-1);
+  const [visibleTargets, hiddenTargets] = partition(
+    targets,
+    (target) => target.distanceM <= rangeM || fittedTargets.includes(target),
+  );
 
-  const markers = clusterRadarTargets(targets, { radius, rangeM, headingDeg }).map((cluster) => {
+  const clusters = clusterRadarTargets(visibleTargets, { radius, rangeM, headingDeg });
+  const markers = clusters.map((cluster) => {
     const label = getClusterLabel(cluster.targets, { rangeM, units, now });
     return { ...cluster, label, labelWidth: estimateLabelWidth(label) };
   });
@@ -62,13 +71,18 @@ export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSele
           {rings[0].label} per ring
         </Text>
       )}
+      {hiddenTargets.length > 0 && (
+        <Text variant="metadata" allowFontScaling={false} style={styles.hiddenCount}>
+          {hiddenTargets.length} farther away
+        </Text>
+      )}
       {markers.map((marker, index) => (
         <RadarMarker
           key={marker.targets[0].memberId}
           marker={marker}
           labelBox={labelBoxes[index]}
           center={center}
-          isSelected={marker.targets.some(({ memberId }) => memberId === selectedMemberId)}
+          isSelected={marker.targets.some(isSelected)}
           onPress={() => onSelectMembers(marker.targets.map(({ memberId }) => memberId))}
         />
       ))}
@@ -78,4 +92,5 @@ export function RadarPlot({ team, viewport, headingDeg, selectedMemberId, onSele
 
 const styles = StyleSheet.create({
   scale: { position: 'absolute', bottom: spacing.sm, left: spacing.lg },
+  hiddenCount: { position: 'absolute', right: spacing.lg, bottom: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import Svg, { Circle, G, Line, Text as SvgText } from 'react-native-svg';
 
 import { colors, fonts } from '../../global/theme.js';
-import { getRadarPoint } from '../../shared/domain/radarLayout.js';
+import { getRadarPoint, OWN_DOT_SIZE } from '../../shared/domain/radarLayout.js';
 
 const NORTH_MARK_OFFSET = 13;
 const BASELINE_OFFSET = 5;
@@ -59,7 +59,7 @@ export function RadarRings({
           N
         </SvgText>
         <Circle
-          r={6}
+          r={OWN_DOT_SIZE / 2}
           fill={isOwnPositionFresh ? colors.action : colors.surface}
           stroke={isOwnPositionFresh ? colors.surface : colors.action}
           strokeWidth={2}

@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
-import truncate from 'lodash/truncate.js';
 
 import { formatAge, formatDistance } from '../../shared/domain/format.js';
+import { shortenLabel } from '../../shared/domain/shortLabel.js';
 
 const MAX_NAME_LENGTH = 11;
 const NARROW_CHARACTER_WIDTH = 7.5;
@@ -12,7 +12,7 @@ const FIRST_WIDE_CODE_POINT = 0x2600;
 
 /** Names the most urgent of `targets`, and says what their marker's position alone would hide. */
 export function getClusterLabel([target, ...otherTargets], { rangeM, units, now }) {
-  const name = truncate(target.label, { length: MAX_NAME_LENGTH, omission: '…', separator: ' ' });
+  const name = shortenLabel(target.label, MAX_NAME_LENGTH);
   return [
     otherTargets.length > 0 ? `${name} +${otherTargets.length}` : name,
     target.status === 'sos' && 'SOS',

@@ -6,6 +6,7 @@ import { AlertCard } from '../alerts/AlertCard.js';
 import { DetailPane } from '../live/DetailPane.js';
 import { Badge } from '../ui/Badge.js';
 import { Notice } from '../ui/Notice.js';
+import { Section } from '../ui/Section.js';
 import { FactGrid } from './FactGrid.js';
 import { MemberAvatar } from './MemberAvatar.js';
 import { listMemberFacts } from './memberFacts.js';
@@ -30,7 +31,9 @@ export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
     <DetailPane
       title={isSelf ? 'You' : getMemberLabel(trip, memberId)}
       leading={entry && <MemberAvatar {...entry} size={32} />}
-      badge={<Badge {...(entry ? STATUS_BADGES[entry.status] : { label: 'Left the trip' })} />}
+      badge={
+        <Badge isInHeader {...(entry ? STATUS_BADGES[entry.status] : { label: 'Left the trip' })} />
+      }
       onClose={onClose}
     >
       {topAlert && <AlertCard alert={topAlert} />}
@@ -47,6 +50,7 @@ export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
           message="The phone may have no signal, or its location may be off."
         />
       )}
+      {entry?.position && !entry.isFresh && <Section title="At the last update" />}
       {entry && <FactGrid facts={listMemberFacts(entry, { self: team.self, units, now })} />}
       {otherAlerts.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />

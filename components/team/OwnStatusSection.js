@@ -11,12 +11,19 @@ import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
 import { MemberAvatar } from './MemberAvatar.js';
 import { STATUS_BADGES } from './teamText.js';
-import { useRouteOutlook } from './useRouteOutlook.js';
+import { useFinishEstimate } from './useFinishEstimate.js';
+import { useIsSharing } from './useIsSharing.js';
 
-export function OwnStatusSection({ trip, team, onSelectMember }) {
+function describeOwnPosition(position, { isSharing, now }) {
+  if (!position) return 'None yet';
+  const ageText = `${formatAge(now - position.recordedAt)} ago`;
+  return isSharing ? ageText : `${ageText} · Your team may not see where you are`;
+}
+
+export function OwnStatusSection({ trip, self, onSelectMember, onOpenTrip }) {
   const now = useNow();
-  const { finishAt, sunsetAt, isFinishAfterSunset } = useRouteOutlook(trip, team);
-  const { self } = team;
+  const isSharing = useIsSharing(trip, self);
+  const { finishAt, sunsetAt, isFinishAfterSunset } = useFinishEstimate(trip, self);
 
   const daylightText = [
     finishAt !== null && `Finish about ${formatTimeOrDateTime(finishAt, now)}`,
@@ -31,7 +38,7 @@ export function OwnStatusSection({ trip, team, onSelectMember }) {
         <ListRow
           leading={<MemberAvatar {...self} />}
           title="Your position"
-          subtitle={self.position ? `${formatAge(now - self.position.recordedAt)} ago` : 'None yet'}
+          subtitle={describeOwnPosition(self.position, { isSharing, now })}
           trailing={<Badge {...STATUS_BADGES[self.status]} />}
           onPress={() => onSelectMember(self.memberId)}
         />
@@ -43,6 +50,12 @@ export function OwnStatusSection({ trip, team, onSelectMember }) {
             subtitle={isFinishAfterSunset && 'At your pace so far, you finish after sunset'}
           />
         )}
+        <ListRow
+          icon="bag-personal-outline"
+          iconColor="secondaryText"
+          title="Trip details"
+          onPress={onOpenTrip}
+        />
       </Card>
       <ShareLinkNotice trip={trip} />
     </Section>

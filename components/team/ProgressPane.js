@@ -1,9 +1,7 @@
-import orderBy from 'lodash/orderBy.js';
-
 import { useServiceState } from '../../global/servicesContext.js';
 import { useNow } from '../../global/useNow.js';
 import { formatAge, formatCount, formatDistance, formatTime } from '../../shared/domain/format.js';
-import { getLeadM } from '../../shared/domain/groupSpread.js';
+import { getGroupSpread, getLeadM, orderAlongRoute } from '../../shared/domain/groupSpread.js';
 import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { DetailPane } from '../live/DetailPane.js';
 import { Card } from '../ui/Card.js';
@@ -13,10 +11,10 @@ import { Text } from '../ui/Text.js';
 import { FactGrid } from './FactGrid.js';
 import { MemberAvatar } from './MemberAvatar.js';
 import { formatLead } from './teamText.js';
-import { useRouteOutlook } from './useRouteOutlook.js';
+import { useFinishEstimate } from './useFinishEstimate.js';
 
 function describeProgress({ progress, position, isFresh }, { units, now }) {
-  if (!Number.isFinite(progress?.remainingM)) return 'Not seen on the route';
+  if (progress === null) return 'Not seen on the route';
   const text = `${formatDistance(progress.remainingM, units)} left`;
   if (!isFresh) return `${text} · ${formatAge(now - position.recordedAt)} ago`;
   return progress.isOnRoute ? text : `${text} when last on the route`;
@@ -26,8 +24,9 @@ function describeProgress({ progress, position, isFresh }, { units, now }) {
 export function ProgressPane({ trip, team, onSelectMember, onClose }) {
   const units = useServiceState('settings', (state) => state.units);
   const now = useNow();
-  const { spread, finishAt, sunsetAt, isFinishAfterSunset } = useRouteOutlook(trip, team);
+  const { finishAt, sunsetAt, isFinishAfterSunset } = useFinishEstimate(trip, team.self);
 
+  const spread = getGroupSpread(team.entries);
   const facts = [
     {
       label: isFinishAfterSunset ? 'Your finish, after sunset' : 'Your estimated finish',
@@ -38,9 +37,8 @@ export function ProgressPane({ trip, team, onSelectMember, onClose }) {
   ].filter(Boolean);
 
   function renderRow(entry) {
-    const isSelf = entry === team.self;
-    const canCompare = !isSelf && entry.isFresh && team.self.isFresh;
-    const leadM = canCompare ? getLeadM(entry.progress, team.self.progress) : null;
+    const isSelf = entry.memberId === team.self.memberId;
+    const leadM = isSelf ? null : getLeadM(entry, team.self);
     return (
       <ListRow
         key={entry.memberId}
@@ -65,11 +63,7 @@ export function ProgressPane({ trip, team, onSelectMember, onClose }) {
               ` That is uncertain: no current position on the route for ${formatCount(spread.uncertainCount, 'hiker')}.`}
           </Text>
         )}
-        <Card>
-          {orderBy(team.entries, ({ progress }) => progress?.progressM ?? -1, 'desc').map(
-            renderRow,
-          )}
-        </Card>
+        <Card>{orderAlongRoute(team.entries).map(renderRow)}</Card>
       </Section>
       <Text variant="metadata">
         The finish time assumes your average pace so far, stops included. It ignores climbs ahead.

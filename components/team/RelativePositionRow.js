@@ -1,10 +1,10 @@
 import { useServiceState } from '../../global/servicesContext.js';
 import { useNow } from '../../global/useNow.js';
-import { formatAge, formatBearing } from '../../shared/domain/format.js';
+import { formatAge } from '../../shared/domain/format.js';
 import { getRelativePosition } from '../../shared/domain/teamStatus.js';
 import { isStale } from '../../shared/domain/trip.js';
 import { ListRow } from '../ui/ListRow.js';
-import { formatRelativeDistance } from './teamText.js';
+import { formatRelativePosition } from './teamText.js';
 import { useNewestPosition } from './useNewestPosition.js';
 import { useOwnMemberId } from './useOwnMemberId.js';
 
@@ -26,13 +26,11 @@ export function RelativePositionRow({ position }) {
     );
   }
 
-  const distance = formatRelativeDistance(relativePosition, units);
-
   return (
     <ListRow
       icon="compass-outline"
       iconColor={relativePosition.isApproximate ? 'warning' : 'action'}
-      title={`${distance} · ${formatBearing(relativePosition.bearingDeg)} from you`}
+      title={formatRelativePosition(relativePosition, units)}
       subtitle={
         isStale(ownPosition, now) &&
         `From where you were ${formatAge(now - ownPosition.recordedAt)} ago`

@@ -3,20 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
 import { spacing } from '../../global/theme.js';
-import { formatBearing } from '../../shared/domain/format.js';
+import { formatBearing, formatDistance } from '../../shared/domain/format.js';
 import { isLowBattery } from '../../shared/domain/readiness.js';
-import { getRelativePosition } from '../../shared/domain/teamStatus.js';
+import {
+  formatRelativeDistance,
+  getRelativePosition,
+  isImprecise,
+} from '../../shared/domain/teamStatus.js';
 import { Badge } from '../ui/Badge.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 import { MemberAvatar } from './MemberAvatar.js';
-import {
-  formatBattery,
-  formatLastUpdate,
-  formatRelativeDistance,
-  STATUS_BADGES,
-} from './teamText.js';
+import { formatBattery, formatLastUpdate, STATUS_BADGES } from './teamText.js';
+import { useHasLargeText } from './useHasLargeText.js';
+
+function getDistanceColor({ isApproximate }, isFresh) {
+  if (isApproximate) return 'warning';
+  return isFresh ? 'text' : 'secondaryText';
+}
 
 /** Takes the fields of a team entry as separate props, so that `memo` can compare them. */
 export const TeamRow = memo(function TeamRow({
@@ -31,13 +36,16 @@ export const TeamRow = memo(function TeamRow({
   onSelect,
 }) {
   const units = useServiceState('settings', (state) => state.units);
+  const isStacked = useHasLargeText();
 
   const relativePosition = getRelativePosition({ position, ownPosition, now });
   const distanceText = relativePosition && formatRelativeDistance(relativePosition, units);
   const bearingText = relativePosition && formatBearing(relativePosition.bearingDeg);
   const updateText = formatLastUpdate(position, now);
   const batteryLevel = position?.battery ?? null;
-  const batteryText = batteryLevel === null ? null : formatBattery(batteryLevel);
+  const batteryText = batteryLevel !== null && formatBattery(batteryLevel);
+  const accuracyText =
+    position && isImprecise(position) && `Accurate to ${formatDistance(position.accuracyM, units)}`;
   const accessibleName = [
     label,
     STATUS_BADGES[status].label,
@@ -45,6 +53,7 @@ export const TeamRow = memo(function TeamRow({
     bearingText,
     updateText,
     batteryText && `battery ${batteryText}`,
+    accuracyText,
   ]
     .filter(Boolean)
     .join(', ');
@@ -52,22 +61,15 @@ export const TeamRow = memo(function TeamRow({
   return (
     <Touchable aria-label={accessibleName} onPress={() => onSelect(memberId)} style={styles.row}>
       <MemberAvatar label={label} color={color} isFresh={isFresh} />
-      <View style={styles.texts}>
-        <View style={styles.line}>
-          <View style={styles.identity}>
-            <Text variant="label" style={styles.name}>
+      <View style={[styles.fill, !isStacked && styles.columns]}>
+        <View style={!isStacked && styles.fill}>
+          <View style={styles.wrappingLine}>
+            <Text variant="label" numberOfLines={2} style={styles.name}>
               {label}
             </Text>
             <Badge {...STATUS_BADGES[status]} />
           </View>
-          {relativePosition && (
-            <Text variant="number" color={relativePosition.isApproximate ? 'warning' : 'text'}>
-              {distanceText}
-            </Text>
-          )}
-        </View>
-        <View style={styles.line}>
-          <Text variant="metadata" style={styles.texts}>
+          <Text variant="metadata">
             {updateText}
             {batteryText && ' · '}
             {isLowBattery(batteryLevel) ? (
@@ -78,7 +80,17 @@ export const TeamRow = memo(function TeamRow({
               batteryText
             )}
           </Text>
-          {relativePosition && (
+          {accuracyText && (
+            <Text variant="metadata" color="warning">
+              {accuracyText}
+            </Text>
+          )}
+        </View>
+        {relativePosition && (
+          <View style={isStacked ? styles.wrappingLine : styles.rightColumn}>
+            <Text variant="number" color={getDistanceColor(relativePosition, isFresh)}>
+              {distanceText}
+            </Text>
             <View style={styles.bearing}>
               <Icon
                 name="navigation"
@@ -88,8 +100,8 @@ export const TeamRow = memo(function TeamRow({
               />
               <Text variant="metadata">{bearingText}</Text>
             </View>
-          )}
-        </View>
+          </View>
+        )}
       </View>
     </Touchable>
   );
@@ -97,9 +109,10 @@ export const TeamRow = memo(function TeamRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  texts: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  identity: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  fill: { flex: 1 },
+  columns: { flexDirection: 'row', gap: spacing.xs },
+  rightColumn: { alignItems: 'flex-end' },
+  wrappingLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { maxWidth: '100%' },
   bearing: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

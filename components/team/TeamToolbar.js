@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
 import { spacing } from '../../global/theme.js';
+import { getGroupSpread } from '../../shared/domain/groupSpread.js';
+import { formatRelativeDistance } from '../../shared/domain/teamStatus.js';
 import { BreakPanel } from '../breaks/BreakPanel.js';
 import { Section } from '../ui/Section.js';
-import { formatRelativeDistance } from './teamText.js';
 import { ToolbarButton } from './ToolbarButton.js';
-import { useRouteOutlook } from './useRouteOutlook.js';
 
 function formatSpread({ spreadM, uncertainCount }, units) {
   const isApproximate = uncertainCount > 0;
@@ -16,25 +16,27 @@ function formatSpread({ spreadM, uncertainCount }, units) {
 
 export function TeamToolbar({ trip, team, onShowProgress }) {
   const units = useServiceState('settings', (state) => state.units);
-  const { spread } = useRouteOutlook(trip, team);
   const [isBreakPanelVisible, setIsBreakPanelVisible] = useState(false);
+  const spread = getGroupSpread(team.entries);
 
   return (
-    <View style={styles.toolbar}>
+    <View style={styles.line}>
       <Section title="Team" style={styles.title} />
-      {trip.routeSummary && (
+      <View style={styles.line}>
+        {trip.routeSummary && (
+          <ToolbarButton
+            icon="map-marker-distance"
+            label={spread ? formatSpread(spread, units) : 'Progress'}
+            onPress={onShowProgress}
+          />
+        )}
         <ToolbarButton
-          icon="map-marker-distance"
-          label={spread ? formatSpread(spread, units) : 'Progress'}
-          onPress={onShowProgress}
+          icon="coffee-outline"
+          label="Break"
+          aria-label="Take a break"
+          onPress={() => setIsBreakPanelVisible(true)}
         />
-      )}
-      <ToolbarButton
-        icon="coffee-outline"
-        label="Break"
-        aria-label="Take a break"
-        onPress={() => setIsBreakPanelVisible(true)}
-      />
+      </View>
       {isBreakPanelVisible && (
         <BreakPanel isOrganizer={trip.isOrganizer} onClose={() => setIsBreakPanelVisible(false)} />
       )}
@@ -43,6 +45,12 @@ export function TeamToolbar({ trip, team, onShowProgress }) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
+  line: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+  },
   title: { flexGrow: 1 },
 });

@@ -6,12 +6,12 @@ import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
 
 /** A text button that is small enough to share a line with a section title. */
-export function ToolbarButton({ icon, label, onPress, style, ...touchableProps }) {
+export function ToolbarButton({ icon, label, onPress, ...touchableProps }) {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={styles.button}
       {...touchableProps}
     >
       <Icon name={icon} size={18} color="action" />

@@ -10,7 +10,7 @@ export function listMemberFacts(entry, { self, units, now }) {
   const { battery = null, heartRate = null, steps = null } = position ?? {};
   const { progressM = null, remainingM = null } = progress ?? {};
   const isSelf = entry.memberId === self.memberId;
-  const leadM = isSelf ? null : getLeadM(progress, self.progress);
+  const leadM = isSelf ? null : getLeadM(entry, self);
 
   return [
     breakEndsAt !== null && { label: 'Break ends', value: formatTimeOrDateTime(breakEndsAt, now) },

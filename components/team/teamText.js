@@ -1,5 +1,11 @@
-import { formatAge, formatDistance, formatPercent } from '../../shared/domain/format.js';
+import {
+  formatAge,
+  formatBearing,
+  formatDistance,
+  formatPercent,
+} from '../../shared/domain/format.js';
 import { isLowBattery } from '../../shared/domain/readiness.js';
+import { formatRelativeDistance } from '../../shared/domain/teamStatus.js';
 import { isStale } from '../../shared/domain/trip.js';
 
 /** The Badge props of each status that `getTeam` returns. */
@@ -35,8 +41,10 @@ export function formatBattery(level) {
   return isLowBattery(level) ? `${formatPercent(level)} low` : formatPercent(level);
 }
 
-export function formatRelativeDistance({ distanceM, isApproximate }, units) {
-  return `${isApproximate ? '~' : ''}${formatDistance(distanceM, units)}`;
+/** Returns '300 m · E 90° from you' for a result of `getRelativePosition`. */
+export function formatRelativePosition(relativePosition, units) {
+  const distanceText = formatRelativeDistance(relativePosition, units);
+  return `${distanceText} · ${formatBearing(relativePosition.bearingDeg)} from you`;
 }
 
 export function formatLead(leadM, units) {

@@ -1,42 +1,49 @@
-// `progress` is null or { progressM, remainingM, isOnRoute, isReversed }, from reduceRouteProgress.
-import sortBy from 'lodash/sortBy.js';
+// An entry is { progress, isFresh } from getTeam. `progress` is null or { progressM, remainingM,
+// isOnRoute, isReversed }.
+import orderBy from 'lodash/orderBy.js';
 
 /** Returns the distance along the route as counted by someone who walks in the given direction. */
 function getProgressInDirectionM(progress, isReversed) {
-  return Boolean(progress.isReversed) === Boolean(isReversed)
-    ? progress.progressM
-    : progress.remainingM;
+  return progress.isReversed === isReversed ? progress.progressM : progress.remainingM;
+}
+
+function isCurrentlyOnRoute({ progress, isFresh }) {
+  return isFresh && Boolean(progress?.isOnRoute);
 }
 
 /**
- * Takes [{ memberId, progress, isStale }] and returns the distance along the route from first to
- * last, or null if fewer than two members have progress. A stale or off-route member counts where
- * last seen, since omitting a straggler would shrink the spread; `uncertainCount` counts them and
- * those without progress.
+ * Returns `entries` from first to last in the direction that most of them walk, each with its
+ * `groupProgressM` in that direction. That is null for the entries without progress, which come last.
  */
-export function getGroupSpread(members) {
-  const locatedMembers = members.filter(({ progress }) => Number.isFinite(progress?.progressM));
-  if (locatedMembers.length < 2) return null;
+export function orderAlongRoute(entries) {
+  const progresses = entries.map(({ progress }) => progress).filter(Boolean);
+  const reversedCount = progresses.filter(({ isReversed }) => isReversed).length;
+  const isGroupReversed = reversedCount > progresses.length / 2;
+  const measuredEntries = entries.map((entry) => ({
+    ...entry,
+    groupProgressM: entry.progress && getProgressInDirectionM(entry.progress, isGroupReversed),
+  }));
+  return orderBy(measuredEntries, ({ groupProgressM }) => groupProgressM ?? -1, 'desc');
+}
 
-  const reversedCount = locatedMembers.filter(({ progress }) => progress.isReversed).length;
-  const isGroupReversed = reversedCount > locatedMembers.length / 2;
-  const getProgressM = ({ progress }) => getProgressInDirectionM(progress, isGroupReversed);
-  const sortedMembers = sortBy(locatedMembers, getProgressM);
-  const first = sortedMembers.at(-1);
-  const last = sortedMembers[0];
-  const uncertainMembers = members.filter(
-    ({ progress, isStale }) => isStale || !progress?.isOnRoute,
-  );
+/**
+ * Returns the distance along the route from first to last, or null if fewer than two entries have
+ * progress. A stale or off-route member counts where last seen, since omitting them would shrink
+ * the spread; `uncertainCount` counts them and those without progress.
+ */
+export function getGroupSpread(entries) {
+  const locatedEntries = orderAlongRoute(entries).filter(({ progress }) => progress !== null);
+  if (locatedEntries.length < 2) return null;
   return {
-    firstMemberId: first.memberId,
-    lastMemberId: last.memberId,
-    spreadM: getProgressM(first) - getProgressM(last),
-    uncertainCount: uncertainMembers.length,
+    spreadM: locatedEntries[0].groupProgressM - locatedEntries.at(-1).groupProgressM,
+    uncertainCount: entries.filter((entry) => !isCurrentlyOnRoute(entry)).length,
   };
 }
 
-/** Returns how far a teammate is ahead (positive) or behind; null unless both are on the route. */
-export function getLeadM(progress, ownProgress) {
-  if (!progress?.isOnRoute || !ownProgress?.isOnRoute) return null;
-  return getProgressInDirectionM(progress, ownProgress.isReversed) - ownProgress.progressM;
+/** Returns how far `entry` is ahead of `self` (negative if behind), or null if that is not known now. */
+export function getLeadM(entry, self) {
+  if (!isCurrentlyOnRoute(entry) || !isCurrentlyOnRoute(self)) return null;
+  return (
+    getProgressInDirectionM(entry.progress, self.progress.isReversed) - self.progress.progressM
+  );
 }

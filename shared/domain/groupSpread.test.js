@@ -1,62 +1,61 @@
-import { getGroupSpread, getLeadM } from './groupSpread.js';
+import { getGroupSpread, getLeadM, orderAlongRoute } from './groupSpread.js';
 
-function createMember(memberId, progressM, { isOnRoute = true, isStale = false } = {}) {
-  return { memberId, progress: { progressM, isOnRoute }, isStale };
+const ROUTE_LENGTH_M = 10_000;
+
+function createEntry(progressM, { isOnRoute = true, isReversed = false, isFresh = true } = {}) {
+  const remainingM = ROUTE_LENGTH_M - progressM;
+  return { progress: { progressM, remainingM, isOnRoute, isReversed }, isFresh };
 }
 
-test('the spread is the distance along the route from first to last', () => {
-  const members = [createMember('ana', 2500), createMember('ben', 3000), createMember('cy', 1000)];
+describe('getGroupSpread', () => {
+  test('returns the distance along the route from first to last', () => {
+    const entries = [createEntry(2500), createEntry(3000), createEntry(1000)];
 
-  expect(getGroupSpread(members)).toEqual({
-    firstMemberId: 'ben',
-    lastMemberId: 'cy',
-    spreadM: 2000,
-    uncertainCount: 0,
+    expect(getGroupSpread(entries)).toEqual({ spreadM: 2000, uncertainCount: 0 });
+  });
+
+  test.each([
+    ['a stale', { isFresh: false }],
+    ['an off-route', { isOnRoute: false }],
+  ])('counts %s member where last seen, as uncertain', (_, overrides) => {
+    const entries = [createEntry(3000), createEntry(1000, overrides)];
+
+    expect(getGroupSpread(entries)).toEqual({ spreadM: 2000, uncertainCount: 1 });
+  });
+
+  test('returns null while only one member has progress', () => {
+    expect(getGroupSpread([createEntry(3000), { progress: null, isFresh: true }])).toBeNull();
+  });
+
+  test('does not count two members who set off from opposite ends as together', () => {
+    const entries = [createEntry(2000), createEntry(2000, { isReversed: true })];
+
+    expect(getGroupSpread(entries).spreadM).toBe(6000);
   });
 });
 
-test.each([
-  ['a stale', { isStale: true }],
-  ['an off-route', { isOnRoute: false }],
-])('%s member counts where last seen and is uncertain', (_, overrides) => {
-  const members = [createMember('ana', 3000), createMember('ben', 1000, overrides)];
+test('orderAlongRoute puts a member who is walking back to the start last', () => {
+  const entries = [createEntry(9500, { isReversed: true }), createEntry(2000), createEntry(3000)];
 
-  expect(getGroupSpread(members)).toMatchObject({ spreadM: 2000, uncertainCount: 1 });
+  expect(orderAlongRoute(entries).map((entry) => entry.groupProgressM)).toEqual([3000, 2000, 500]);
 });
 
-test('there is no spread while only one member has progress', () => {
-  const members = [createMember('ana', 3000), { memberId: 'ben', progress: null, isStale: false }];
+describe('getLeadM', () => {
+  test('is negative for a teammate who is behind', () => {
+    expect(getLeadM(createEntry(700), createEntry(1000))).toBe(-300);
+  });
 
-  expect(getGroupSpread(members)).toBeNull();
-});
+  test.each([
+    ['the teammate is off the route', { isOnRoute: false }, {}],
+    ["the teammate's position is stale", { isFresh: false }, {}],
+    ['the own position is stale', {}, { isFresh: false }],
+  ])('is null when %s', (_, teammateOverrides, ownOverrides) => {
+    expect(
+      getLeadM(createEntry(700, teammateOverrides), createEntry(700, ownOverrides)),
+    ).toBeNull();
+  });
 
-test('the lead of a teammate who is behind is negative', () => {
-  const leadM = getLeadM({ progressM: 700, isOnRoute: true }, { progressM: 1000, isOnRoute: true });
-
-  expect(leadM).toBe(-300);
-});
-
-test('the lead of a teammate who is off the route is unknown', () => {
-  const leadM = getLeadM(
-    { progressM: 700, isOnRoute: false },
-    { progressM: 1000, isOnRoute: true },
-  );
-
-  expect(leadM).toBeNull();
-});
-
-test('two members who set off opposite ways are not counted as together', () => {
-  const progress = { progressM: 2000, remainingM: 8000, isOnRoute: true };
-  const members = [
-    { memberId: 'ana', progress: { ...progress, isReversed: false } },
-    { memberId: 'ben', progress: { ...progress, isReversed: true } },
-  ];
-
-  expect(getGroupSpread(members).spreadM).toBe(6000);
-});
-
-test('the lead of a teammate who walks the other way is counted in my direction', () => {
-  const ownProgress = { progressM: 2000, remainingM: 8000, isOnRoute: true, isReversed: false };
-
-  expect(getLeadM({ ...ownProgress, isReversed: true }, ownProgress)).toBe(6000);
+  test('counts a teammate who walks the other way in the own direction', () => {
+    expect(getLeadM(createEntry(2000, { isReversed: true }), createEntry(2000))).toBe(6000);
+  });
 });

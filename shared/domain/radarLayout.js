@@ -3,7 +3,9 @@ import { METERS_PER_FOOT, METERS_PER_MILE } from './format.js';
 import { RADIANS_PER_DEGREE } from './geo.js';
 
 export const MARKER_SIZE = 32;
+export const OWN_DOT_SIZE = 12;
 
+const CORNER_SIZE = { width: 116, height: 30 };
 const LABEL_HEIGHT = 18;
 const RING_LABEL_WIDTH = 40;
 const RING_COUNT = 3;
@@ -69,12 +71,25 @@ function listLabelCandidates({ x, y, labelWidth }) {
   ].map((center) => ({ ...center, width: labelWidth, height: LABEL_HEIGHT }));
 }
 
+/** The captions and the compass button stand in the corners, and this phone's dot at the center. */
+function listReservedBoxes({ width, height }) {
+  const x = (width - CORNER_SIZE.width) / 2;
+  const y = (height - CORNER_SIZE.height) / 2;
+  return [
+    { x: 0, y: 0, width: OWN_DOT_SIZE, height: OWN_DOT_SIZE },
+    { x: -x, y: -y, ...CORNER_SIZE },
+    { x, y: -y, ...CORNER_SIZE },
+    { x: -x, y, ...CORNER_SIZE },
+    { x, y, ...CORNER_SIZE },
+  ];
+}
+
 /**
  * Returns a box ({ x, y } is its center) for each of `markers` ({ x, y, labelWidth }) that lies
- * inside the viewport and overlaps no marker or earlier label, or null where none fits.
+ * inside the viewport and overlaps no caption, marker or earlier label, or null where none fits.
  */
 export function layOutRadarLabels(markers, { width, height }) {
-  const occupiedBoxes = markers.map(getMarkerBox);
+  const occupiedBoxes = [...listReservedBoxes({ width, height }), ...markers.map(getMarkerBox)];
   const isInViewport = (box) =>
     Math.abs(box.x) + box.width / 2 <= width / 2 && Math.abs(box.y) + box.height / 2 <= height / 2;
   const isFree = (box) => !occupiedBoxes.some((occupiedBox) => isOverlapping(box, occupiedBox));

@@ -80,6 +80,15 @@ describe('layOutRadarLabels', () => {
     expect(labelBox).toMatchObject({ x: 103, y: 0 });
   });
 
+  test.each([
+    ["this phone's dot", { x: 0, y: -26 }],
+    ['the caption in a corner', { x: -80, y: 115 }],
+  ])('puts a label above its marker when %s is below', (_, point) => {
+    const [labelBox] = layOutRadarLabels([{ ...point, labelWidth: 60 }], VIEWPORT);
+
+    expect(labelBox).toMatchObject({ x: point.x, y: point.y - 26 });
+  });
+
   test('returns null for a label that fits nowhere', () => {
     const labelBoxes = layOutRadarLabels([{ x: 0, y: 0, labelWidth: 400 }], VIEWPORT);
 

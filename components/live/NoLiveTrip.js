@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import minBy from 'lodash/minBy.js';
+import { StyleSheet } from 'react-native';
+
+import { useServiceState } from '../../global/servicesContext.js';
+import { radii } from '../../global/theme.js';
+import { useNow } from '../../global/useNow.js';
+import { formatDateTime } from '../../shared/domain/format.js';
+import { isPastTrip } from '../../shared/domain/trip.js';
+import { SosBanner } from '../sos/SosBanner.js';
+import { Button } from '../ui/Button.js';
+import { EmptyState } from '../ui/EmptyState.js';
+import { Screen } from '../ui/Screen.js';
+
+function getMessage(nextTrip) {
+  if (!nextTrip) return 'Create or join a trip. Your team appears here once it starts.';
+  const advice = nextTrip.isOrganizer
+    ? 'Start it when you set off.'
+    : 'With no signal at the start, open it and start tracking on this phone.';
+  return `“${nextTrip.name}” is planned for ${formatDateTime(nextTrip.plannedStart)}. ${advice}`;
+}
+
+/** The Live tab without a current trip. It leads to the draft whose planned start is closest. */
+export function NoLiveTrip() {
+  const navigation = useNavigation();
+  const now = useNow();
+  const tripsById = useServiceState('trips', (state) => state.tripsById);
+
+  const drafts = Object.values(tripsById).filter((trip) => !isPastTrip(trip));
+  const nextTrip = minBy(drafts, ({ plannedStart }) => Math.abs(plannedStart - now));
+
+  return (
+    <Screen isFullWidth title="Live" subtitle="Your position is not being shared">
+      <SosBanner style={styles.sosBanner} />
+      <EmptyState icon="radar" title="No trip is under way" message={getMessage(nextTrip)}>
+        {nextTrip ? (
+          <Button
+            label="Open the trip"
+            onPress={() => navigation.navigate('TripDetail', { tripId: nextTrip.id })}
+          />
+        ) : (
+          <Button label="Go to trips" onPress={() => navigation.navigate('Trips')} />
+        )}
+      </EmptyState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sosBanner: { borderRadius: radii.card },
+});
