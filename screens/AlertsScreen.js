@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AlertList } from '../components/alerts/AlertList.js';
+import { OfflineNotice } from '../components/alerts/OfflineNotice.js';
 import { useCurrentTrip } from '../components/live/useCurrentTrip.js';
 import { NotificationNotice } from '../components/status/NotificationNotice.js';
 import { StorageNotice } from '../components/status/StorageNotice.js';
-import { useIsOffline } from '../components/status/useIsOffline.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
-import { Notice } from '../components/ui/Notice.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useServiceState } from '../global/servicesContext.js';
 import { spacing } from '../global/theme.js';
@@ -14,7 +13,6 @@ import { spacing } from '../global/theme.js';
 export function AlertsScreen() {
   const trip = useCurrentTrip();
   const alerts = useServiceState('alerts', (state) => state.alerts);
-  const isOffline = useIsOffline();
 
   return (
     <Screen title="Alerts" subtitle={trip?.name ?? 'No trip is under way'} isScrollable={false}>
@@ -25,14 +23,7 @@ export function AlertsScreen() {
           trip && (
             <View style={styles.notices}>
               <StorageNotice />
-              {isOffline && (
-                <Notice
-                  tone="warning"
-                  icon="cloud-off-outline"
-                  title="You have no connection"
-                  message="New alerts and SOS may not reach you, and teammates can look out of contact."
-                />
-              )}
+              <OfflineNotice message="New alerts and SOS may not reach you, and teammates can look out of contact." />
               <NotificationNotice />
             </View>
           )

@@ -4,8 +4,10 @@ import { HOUR_MS, MINUTE_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
 import { navigateTo, renderApp } from '../tests/support/renderApp.js';
+import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
+beforeAll(setPhoneWindow);
 
 const ALERTS = { routeName: 'Alerts' };
 
@@ -54,6 +56,19 @@ test('moves an alert to Resolved with the reason', async () => {
   expect(screen.getByRole('button', { name: 'Off route · Ben' })).toHaveTextContent(
     /Back on route at/,
   );
+});
+
+test("shows the distance and bearing to an open alert's teammate", async () => {
+  const {
+    phones: [ana, ben],
+    simulate,
+  } = await createGroup();
+  await ana.reportFix({ eastM: 60 });
+  await simulate(MINUTE_MS, { walking: [ben], northM: 200 });
+
+  await renderApp(ana, ALERTS);
+
+  expect(screen.getByText('200 m · N 0° from you')).toBeOnTheScreen();
 });
 
 test('shows a low battery on a lost-contact alert', async () => {

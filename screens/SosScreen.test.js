@@ -1,33 +1,27 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { MINUTE_MS } from '../functions/contract/time.js';
+import { MINUTE_MS, SECOND_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { flushPromises } from '../tests/support/flushPromises.js';
 import { renderApp } from '../tests/support/renderApp.js';
+import { pressButton, runInAct } from '../tests/support/screenActions.js';
+import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
+beforeAll(setPhoneWindow);
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-  await act(flushPromises);
-}
+const ENTRY_POINTS = [
+  ['Live', 'SOS'],
+  ['Sos', 'Hold to send SOS'],
+];
 
 async function holdButton(name, durationMs) {
   await userEvent.longPress(screen.getByRole('button', { name }), { duration: durationMs });
   await act(flushPromises);
 }
 
-async function raiseSos(phone) {
-  const sosId = await act(() => phone.services.alertActions.raiseSos());
-  await act(flushPromises);
-  return sosId;
-}
-
 describe('raising an SOS', () => {
-  test.each([
-    ['Live', 'SOS'],
-    ['Sos', 'Hold to send SOS'],
-  ])(
+  test.each(ENTRY_POINTS)(
     'a 3-second hold on %s reaches a teammate and shows its delivery',
     async (routeName, buttonName) => {
       const [ana, ben] = (await createGroup()).phones;
@@ -40,6 +34,33 @@ describe('raising an SOS', () => {
       expect(screen.getByText('Nobody has seen it yet')).toBeOnTheScreen();
     },
   );
+
+  test.each(ENTRY_POINTS)(
+    'an SOS held on %s is sent every 10 s after its screen is closed',
+    async (routeName, buttonName) => {
+      const {
+        phones: [ana],
+        clock,
+      } = await createGroup();
+      await renderApp(ana, { routeName });
+      await holdButton(buttonName, 3000);
+      await pressButton('Back');
+      const commitWrites = jest.spyOn(ana.backend, 'commitWrites');
+
+      await runInAct(() => clock.advance(30 * SECOND_MS));
+
+      const [{ id: sosId }] = ana.getOpenAlerts();
+      expect(commitWrites.mock.calls.filter(([[write]]) => write.id === sosId)).toHaveLength(3);
+    },
+  );
+
+  test('a member without teammates is told that an SOS alerts nobody', async () => {
+    const [ana] = (await createGroup({ names: ['Ana'] })).phones;
+
+    await renderApp(ana, { routeName: 'Sos' });
+
+    expect(screen.getByText('Nobody else is on this trip')).toBeOnTheScreen();
+  });
 
   test('a release just before 3 seconds sends nothing and says that the SOS is off', async () => {
     const [ana] = (await createGroup()).phones;
@@ -94,7 +115,7 @@ describe('the own SOS', () => {
   test('says "Not sent yet" while offline', async () => {
     const [ana] = (await createGroup()).phones;
     await ana.setIsOnline(false);
-    await raiseSos(ana);
+    await ana.services.alertActions.raiseSos();
 
     await renderApp(ana, { routeName: 'Sos' });
 
@@ -102,10 +123,20 @@ describe('the own SOS', () => {
     expect(screen.queryByText(/Sent via|nearby/i)).toBeNull();
   });
 
+  test('says that an answer may not arrive when the connection is lost after sending', async () => {
+    const [ana] = (await createGroup()).phones;
+    await ana.services.alertActions.raiseSos();
+    await renderApp(ana, { routeName: 'Sos' });
+
+    await runInAct(() => ana.setIsOnline(false));
+
+    expect(screen.getByText(/an answer may not reach you/)).toBeOnTheScreen();
+  });
+
   test('shows on the tab bar button that it is not sent while offline', async () => {
     const [ana] = (await createGroup()).phones;
     await ana.setIsOnline(false);
-    await raiseSos(ana);
+    await ana.services.alertActions.raiseSos();
 
     await renderApp(ana, { routeName: 'Settings' });
 
@@ -118,9 +149,9 @@ describe('the own SOS', () => {
       tripId,
       clock,
     } = await createGroup();
-    await raiseSos(ben);
+    await ben.services.alertActions.raiseSos();
     await renderApp(ben, { routeName: 'Sos' });
-    await act(() => ana.services.organizer.endTrip(tripId).then(flushPromises));
+    await runInAct(() => ana.services.organizer.endTrip(tripId));
     await act(() => clock.advance(MINUTE_MS));
 
     await holdButton('Hold to send SOS', 3000);
@@ -130,7 +161,7 @@ describe('the own SOS', () => {
 
   test('names the teammate who acknowledged it', async () => {
     const [ana, ben] = (await createGroup()).phones;
-    const sosId = await raiseSos(ana);
+    const sosId = await ana.services.alertActions.raiseSos();
     await renderApp(ana, { routeName: 'Sos' });
 
     await act(() => ben.services.alertActions.acknowledgeAlert(sosId));
@@ -141,7 +172,7 @@ describe('the own SOS', () => {
 
   test('stays on when the cancellation is not confirmed', async () => {
     const [ana, ben] = (await createGroup()).phones;
-    await raiseSos(ana);
+    await ana.services.alertActions.raiseSos();
     await renderApp(ana, { routeName: 'Sos' });
 
     await pressButton('Cancel SOS');
@@ -152,7 +183,7 @@ describe('the own SOS', () => {
 
   test('is cancelled after the second confirmation', async () => {
     const [ana, ben] = (await createGroup()).phones;
-    await raiseSos(ana);
+    await ana.services.alertActions.raiseSos();
     await renderApp(ana, { routeName: 'Sos' });
 
     await pressButton('Cancel SOS');
@@ -171,7 +202,7 @@ describe('the own SOS', () => {
     await ben.setIsOnline(false);
     await ana.services.organizer.endTrip(tripId);
     await clock.advance(MINUTE_MS);
-    await raiseSos(ben);
+    await ben.services.alertActions.raiseSos();
     await renderApp(ben, { routeName: 'Sos' });
 
     await act(() => ben.setIsOnline(true));
@@ -191,6 +222,19 @@ describe('getting help without a connection', () => {
     expect(screen.getByText('46.67492, 8.00321')).toBeOnTheScreen();
     expect(screen.getByText('Within 8 m · 0 s ago')).toBeOnTheScreen();
     expect(screen.getByText('Rescue 1414')).toBeOnTheScreen();
+  });
+
+  test('shows where the nearest teammate was last seen', async () => {
+    const [ana, ben, chloe] = (await createGroup({ names: ['Ana', 'Ben', 'Chloe'] })).phones;
+    await ana.reportFix();
+    await ben.reportFix({ eastM: 900 });
+    await chloe.reportFix({ eastM: 300 });
+    await ana.setIsOnline(false);
+
+    await renderApp(ana, { routeName: 'Sos' });
+
+    expect(screen.getByText('Chloe')).toBeOnTheScreen();
+    expect(screen.getByText('300 m · E 90° from you · 0 s ago')).toBeOnTheScreen();
   });
 
   test('opens the dialer with the emergency number', async () => {
@@ -214,88 +258,5 @@ describe('getting help without a connection', () => {
     expect(platform.getCalls('composeSms')).toEqual([
       expect.stringContaining('Ana needs help. Position 46.67492, 8.00321'),
     ]);
-  });
-});
-
-describe("a teammate's SOS", () => {
-  test('takes over the screen with the distance and bearing', async () => {
-    const [ana, ben] = (await createGroup()).phones;
-    await ana.reportFix();
-    await ben.reportFix({ eastM: 300 });
-    await renderApp(ana, { routeName: 'Settings' });
-
-    await raiseSos(ben);
-
-    expect(screen.getByRole('heading', { name: 'Ben needs help' })).toBeOnTheScreen();
-    expect(screen.getByText('300 m · E 90° from you')).toBeOnTheScreen();
-  });
-
-  test('says that no position is known when it was raised without a fix', async () => {
-    const [ana, ben] = (await createGroup()).phones;
-    await renderApp(ana);
-
-    await raiseSos(ben);
-
-    expect(screen.getByText('No position known')).toBeOnTheScreen();
-  });
-
-  test('shows the age of a 40-minute-old fix', async () => {
-    const {
-      phones: [ana, ben],
-      clock,
-    } = await createGroup();
-    await ben.reportFix({ accuracyM: 10 });
-    clock.setTime(clock.now() + 40 * MINUTE_MS);
-    await renderApp(ana);
-
-    await raiseSos(ben);
-
-    expect(screen.getByText('Within 10 m · 40 min ago')).toBeOnTheScreen();
-    expect(screen.getByText('This position is old')).toBeOnTheScreen();
-  });
-
-  test('tells the sender when it is acknowledged', async () => {
-    const [ana, ben] = (await createGroup()).phones;
-    await raiseSos(ben);
-    await renderApp(ana);
-
-    await pressButton('Acknowledge');
-
-    expect(ben.getOpenAlerts()).toMatchObject([{ acknowledgements: [{ memberId: ana.memberId }] }]);
-  });
-
-  test('keeps covering the screen when only someone else has acknowledged it', async () => {
-    const [ana, ben, chloe] = (await createGroup({ names: ['Ana', 'Ben', 'Chloe'] })).phones;
-    const sosId = await raiseSos(ben);
-    await renderApp(ana);
-
-    await act(() => chloe.services.alertActions.acknowledgeAlert(sosId));
-
-    expect(await screen.findByText('Acknowledged by Chloe')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeOnTheScreen();
-  });
-
-  test('stays pinned on Live after it is acknowledged', async () => {
-    const [ana, ben] = (await createGroup()).phones;
-    await raiseSos(ben);
-    await renderApp(ana);
-
-    await pressButton('Acknowledge');
-    await pressButton('Show on map');
-    await pressButton('Close');
-
-    expect(screen.getByRole('radio', { name: 'Map' })).toBeChecked();
-    expect(screen.getByRole('button', { name: /SOS from Ben/ })).toBeOnTheScreen();
-  });
-
-  test('uncovers the screen when the sender cancels it', async () => {
-    const [ana, ben] = (await createGroup()).phones;
-    const sosId = await raiseSos(ben);
-    await renderApp(ana);
-
-    await act(() => ben.services.alertActions.cancelSos(sosId));
-    await act(flushPromises);
-
-    expect(screen.queryByText('Ben needs help')).toBeNull();
   });
 });

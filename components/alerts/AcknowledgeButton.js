@@ -4,7 +4,7 @@ import { Button } from '../ui/Button.js';
 import { FieldError } from '../ui/FieldError.js';
 import { useAsyncAction } from '../ui/useAsyncAction.js';
 
-export function AcknowledgeButton({ alert }) {
+export function AcknowledgeButton({ alert, accessibilityHint }) {
   const { alertActions } = useServices();
   const acknowledgeAction = useAsyncAction(() => alertActions.acknowledgeAlert(alert.id));
 
@@ -12,6 +12,7 @@ export function AcknowledgeButton({ alert }) {
     <>
       <Button
         label="Acknowledge"
+        accessibilityHint={accessibilityHint}
         variant={alert.type === 'sos' ? 'danger' : 'secondary'}
         isLoading={acknowledgeAction.isPending}
         onPress={acknowledgeAction.run}

@@ -28,6 +28,7 @@ export function AlertCard({ alert, onPress }) {
   const trip = useAlertTrip(alert);
   const ownMemberId = useOwnMemberId();
 
+  const heading = getAlertHeading(alert, { trip, ownMemberId });
   const tone = tones[isOpenAlert(alert) ? STATUS_BADGES[alert.type].tone : 'neutral'];
   const isAcknowledgeable = canAcknowledge(alert, ownMemberId);
   const Summary = onPress ? Touchable : View;
@@ -40,14 +41,16 @@ export function AlertCard({ alert, onPress }) {
             <Icon name={ICONS_BY_TYPE[alert.type]} color={tone.color} />
           </View>
           <View style={styles.texts}>
-            <Text variant="label">{getAlertHeading(alert, { trip, ownMemberId })}</Text>
+            <Text variant="label" style={styles.heading}>
+              {heading}
+            </Text>
             <AlertNotes alert={alert} trip={trip} />
           </View>
           {onPress && <Icon name="chevron-right" style={styles.chevron} />}
         </Summary>
         {(isAcknowledgeable || isOpenSos(alert)) && (
           <View style={styles.actions}>
-            {isAcknowledgeable && <AcknowledgeButton alert={alert} />}
+            {isAcknowledgeable && <AcknowledgeButton alert={alert} accessibilityHint={heading} />}
             {isOpenSos(alert) && (
               <Button
                 label="Open SOS"
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   iconCircle: { padding: 9, borderRadius: radii.pill },
   texts: { flex: 1 },
+  heading: { textAlign: 'left' },
   chevron: { alignSelf: 'center' },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

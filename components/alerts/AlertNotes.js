@@ -1,4 +1,3 @@
-import { useServiceState } from '../../global/servicesContext.js';
 import { useNow } from '../../global/useNow.js';
 import {
   getAcknowledgementText,
@@ -14,11 +13,14 @@ import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { findMember } from '../../shared/domain/trip.js';
 import { useNewestPosition } from '../team/useNewestPosition.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
+import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';
+import { useOpenAlerts } from '../trips/useOpenAlerts.js';
 import { Text } from '../ui/Text.js';
+import { AlertDistance } from './AlertDistance.js';
 
 function getTimeText(alert, now) {
   if (!isOpenAlert(alert)) {
-    return `${formatTimeOrDateTime(alert.raisedAt, now)} · ${getResolutionText(alert)}`;
+    return `Raised ${formatTimeOrDateTime(alert.raisedAt, now)} · ${getResolutionText(alert)}`;
   }
   if (alert.type !== 'lost_contact') return `Raised ${formatAge(now - alert.raisedAt)} ago`;
   return alert.fixRecordedAt === null
@@ -29,8 +31,8 @@ function getTimeText(alert, now) {
 /** The lines under an alert's heading: when, likely causes, and who has seen it. */
 export function AlertNotes({ alert, trip }) {
   const ownMemberId = useOwnMemberId();
-  const isCurrentTrip = useServiceState('trips', (state) => state.currentTripId === trip.id);
-  const alerts = useServiceState('alerts', (state) => state.alerts);
+  const isCurrentTrip = useIsCurrentTrip(trip.id);
+  const alerts = useOpenAlerts(trip.id);
   const position = useNewestPosition(alert.memberId);
   const now = useNow();
 
@@ -39,15 +41,17 @@ export function AlertNotes({ alert, trip }) {
     alert.type === 'no_movement' && isOpenAlert(alert)
       ? getBreakEndsAt({ trip, member, position, alerts, now })
       : null;
-  const isOwnSos = isOpenSos(alert) && alert.memberId === ownMemberId;
-  const responseText = isOwnSos
-    ? getSosStatusText(alert, trip)
-    : getAcknowledgementText(alert, { trip, ownMemberId });
+  const isOwn = alert.memberId === ownMemberId;
+  const responseText =
+    isOwn && isOpenSos(alert)
+      ? getSosStatusText(alert, trip)
+      : getAcknowledgementText(alert, { trip, ownMemberId });
 
   return (
     <>
       {!isCurrentTrip && <Text variant="metadata">{trip.name}</Text>}
       <Text variant="metadata">{getTimeText(alert, now)}</Text>
+      {isOpenAlert(alert) && !isOwn && <AlertDistance alert={alert} />}
       {alert.type === 'lost_contact' && isLowBattery(alert.battery) && (
         <Text variant="metadata" color="warning">
           Battery was low: {formatPercent(alert.battery)}

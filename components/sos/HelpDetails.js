@@ -5,15 +5,18 @@ import { Disclaimer } from '../settings/Disclaimer.js';
 import { PositionCard } from '../team/PositionCard.js';
 import { RelativePositionRow } from '../team/RelativePositionRow.js';
 import { useNewestPosition } from '../team/useNewestPosition.js';
+import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 import { Section } from '../ui/Section.js';
 import { Text } from '../ui/Text.js';
 import { HelpActions } from './HelpActions.js';
+import { NearestTeammateSection } from './NearestTeammateSection.js';
 
 /** What a caller tells the rescue service about the sender of `sos`, or else about this member. */
 export function HelpDetails({ trip, sos, onOpenHelp }) {
   const profile = useServiceState('settings', (state) => state.profile);
+  const isCurrentTrip = useIsCurrentTrip(trip?.id);
   const memberId = sos?.memberId ?? profile.memberId;
   const isOwn = memberId === profile.memberId;
   const memberLabel = isOwn ? profile.displayName : getMemberLabel(trip, memberId);
@@ -35,7 +38,7 @@ export function HelpDetails({ trip, sos, onOpenHelp }) {
               title="No position known"
               subtitle={
                 isOwn
-                  ? 'An SOS goes out without one. If you call, describe where you are.'
+                  ? 'An SOS does not need one. If you call, describe where you are.'
                   : 'If you call, describe where they were last seen.'
               }
             />
@@ -50,6 +53,7 @@ export function HelpDetails({ trip, sos, onOpenHelp }) {
           </Card>
         </Section>
       ) : null}
+      {isOwn && isCurrentTrip && <NearestTeammateSection trip={trip} />}
       <Disclaimer />
     </>
   );

@@ -4,7 +4,8 @@ import { useAlertTrip } from '../alerts/useAlertTrip.js';
 import { LocationNotices } from '../status/LocationNotices.js';
 import { StorageNotice } from '../status/StorageNotice.js';
 import { CancelSosButton } from './CancelSosButton.js';
-import { InactiveTripNotice } from './InactiveTripNotice.js';
+import { NoRecipientNotice } from './NoRecipientNotice.js';
+import { OtherSosLinks } from './OtherSosLinks.js';
 import { SosDeliveryCard } from './SosDeliveryCard.js';
 import { SosLayout } from './SosLayout.js';
 
@@ -22,8 +23,9 @@ export function OwnSosView({ sos, onBack }) {
       onBack={onBack}
       footer={<CancelSosButton sosId={sos.id} />}
     >
-      <InactiveTripNotice trip={trip} />
+      <NoRecipientNotice trip={trip} />
       <SosDeliveryCard sos={sos} />
+      <OtherSosLinks sos={sos} />
       <LocationNotices />
       <StorageNotice />
     </SosLayout>

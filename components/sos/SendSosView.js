@@ -1,19 +1,18 @@
 import { useServiceState } from '../../global/servicesContext.js';
 import { getResolutionText } from '../../shared/domain/alertDetails.js';
+import { OfflineNotice } from '../alerts/OfflineNotice.js';
 import { useCurrentTrip } from '../live/useCurrentTrip.js';
 import { LocationNotices } from '../status/LocationNotices.js';
-import { useIsOffline } from '../status/useIsOffline.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { Notice } from '../ui/Notice.js';
 import { Text } from '../ui/Text.js';
-import { InactiveTripNotice } from './InactiveTripNotice.js';
+import { NoRecipientNotice } from './NoRecipientNotice.js';
 import { SosHoldBar } from './SosHoldBar.js';
 import { SosLayout } from './SosLayout.js';
 
 /** The SOS screen while this member has no open SOS. It is not red, which would suggest one. */
 export function SendSosView({ onBack }) {
   const currentTrip = useCurrentTrip();
-  const isOffline = useIsOffline();
   const ownMemberId = useOwnMemberId();
   const previousSos = useServiceState('alerts', (state) =>
     state.alerts.find(
@@ -39,21 +38,18 @@ export function SendSosView({ onBack }) {
       {previousSos && (
         <Notice tone="neutral" title="Your last SOS" message={getResolutionText(previousSos)} />
       )}
-      {trip && <InactiveTripNotice trip={trip} />}
-      <Text>
-        {trip
-          ? 'Hold the red button for 3 seconds to alert your team. It does not call a rescue service.'
-          : 'No trip is under way, so an SOS would reach nobody. Call or text for help.'}
-      </Text>
-      {trip && isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title="No connection"
-          message="An SOS keeps trying until it gets through. A call or a text may work sooner."
-        />
+      {trip ? (
+        <>
+          <NoRecipientNotice trip={trip} />
+          <Text>
+            Hold the red button for 3 seconds to alert your team. It does not call a rescue service.
+          </Text>
+          <OfflineNotice message="An SOS keeps trying until it gets through. A call or a text may work sooner." />
+          <LocationNotices />
+        </>
+      ) : (
+        <Text>No trip is under way, so an SOS would reach nobody. Call or text for help.</Text>
       )}
-      {trip && <LocationNotices />}
     </SosLayout>
   );
 }

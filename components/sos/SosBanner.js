@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { useServiceState } from '../../global/servicesContext.js';
 import { colors, sizes, spacing } from '../../global/theme.js';
 import { useNow } from '../../global/useNow.js';
-import { getAlertHeading, isOpenSos } from '../../shared/domain/alertDetails.js';
+import { getAlertHeading } from '../../shared/domain/alertDetails.js';
 import { getSosStatusText } from '../../shared/domain/alerts/alertText.js';
 import { formatAge } from '../../shared/domain/format.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { Icon } from '../ui/Icon.js';
 import { Text } from '../ui/Text.js';
 import { Touchable } from '../ui/Touchable.js';
+import { useOpenSosAlerts } from './useOpenSosAlerts.js';
 
 const TEXT_PROPS = {
   color: 'onBrand',
@@ -24,10 +24,7 @@ export function SosBanner({ style }) {
   const navigation = useNavigation();
   const ownMemberId = useOwnMemberId();
   const now = useNow();
-  const [sos, ...otherSosAlerts] = useServiceState(
-    'alerts',
-    useShallow((state) => state.alerts.filter(isOpenSos)),
-  );
+  const [sos, ...otherSosAlerts] = useOpenSosAlerts();
   const trip = useServiceState('trips', (state) => state.tripsById[sos?.tripId]);
 
   if (!sos) return null;
@@ -51,7 +48,7 @@ export function SosBanner({ style }) {
           {getAlertHeading(sos, { trip, ownMemberId })}
         </Text>
         <Text variant="metadata" {...TEXT_PROPS}>
-          {hasOthers ? `${statusText} · ${otherSosAlerts.length} more SOS` : statusText}
+          {hasOthers ? `and ${otherSosAlerts.length} more SOS` : statusText}
         </Text>
       </View>
       <Icon name="chevron-right" color="onBrand" />

@@ -2,6 +2,7 @@ import { isSosDelivered } from '../../shared/domain/alertDetails.js';
 import { getSosStatusText } from '../../shared/domain/alerts/alertText.js';
 import { formatTime } from '../../shared/domain/format.js';
 import { useAlertTrip } from '../alerts/useAlertTrip.js';
+import { useIsOffline } from '../status/useIsOffline.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
 
@@ -10,6 +11,8 @@ const CONFIRMED_ICON = { icon: 'check-circle', iconColor: 'success' };
 /** Keeps "a path accepted it" apart from "a person saw it", because only the second means help. */
 export function SosDeliveryCard({ sos }) {
   const trip = useAlertTrip(sos);
+  const isOffline = useIsOffline();
+
   const sentTimes = Object.values(sos.sentAtByPath);
   const isSent = sentTimes.length > 0;
   const isSeen = sos.acknowledgements.length > 0;
@@ -37,7 +40,11 @@ export function SosDeliveryCard({ sos }) {
           icon="progress-clock"
           iconColor="warning"
           title="Nobody has seen it yet"
-          subtitle="Sending again every 10 seconds"
+          subtitle={
+            isOffline
+              ? 'No connection now, so an answer may not reach you. Trying again every 10 seconds.'
+              : 'Sending again every 10 seconds'
+          }
         />
       )}
       {isSeen && (

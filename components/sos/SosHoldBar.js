@@ -16,6 +16,7 @@ export function SosHoldBar() {
       <Pressable
         role="button"
         aria-label="Hold to send SOS"
+        accessibilityHint="Hold for 3 seconds, or use the Send SOS action"
         style={styles.bar}
         {...hold.pressableProps}
       >

@@ -1,43 +1,40 @@
 import { useNow } from '../../global/useNow.js';
-import { getAlertHeading } from '../../shared/domain/alertDetails.js';
 import { isOpenAlert } from '../../shared/domain/alerts/alertRecord.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { formatAge } from '../../shared/domain/format.js';
+import { shortenLabel } from '../../shared/domain/shortLabel.js';
+import { OfflineNotice } from '../alerts/OfflineNotice.js';
 import { useAlertTrip } from '../alerts/useAlertTrip.js';
-import { useIsOffline } from '../status/useIsOffline.js';
-import { useOwnMemberId } from '../team/useOwnMemberId.js';
-import { Notice } from '../ui/Notice.js';
+import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';
 import { SosLayout } from './SosLayout.js';
 import { SosSenderCard } from './SosSenderCard.js';
 
-export function TeammateSosView({ sos, footer, onBack, onOpenHelp }) {
+// A longer name would push "needs help" out of the header. The sender's card has the whole name.
+const MAX_TITLE_NAME_LENGTH = 14;
+
+/** `children` are notices that come before the sender. `layoutProps` go to SosLayout. */
+export function TeammateSosView({ sos, children, ...layoutProps }) {
   const trip = useAlertTrip(sos);
-  const ownMemberId = useOwnMemberId();
-  const isOffline = useIsOffline();
+  const isCurrentTrip = useIsCurrentTrip(trip.id);
   const now = useNow();
 
   const isOpen = isOpenAlert(sos);
-  const memberLabel = getMemberLabel(trip, sos.memberId);
+  const name = shortenLabel(getMemberLabel(trip, sos.memberId), MAX_TITLE_NAME_LENGTH);
+  const ageText = `SOS raised ${formatAge(now - sos.raisedAt)} ago`;
 
   return (
     <SosLayout
       trip={trip}
       sos={sos}
-      onOpenHelp={onOpenHelp}
       tone={isOpen ? 'danger' : 'brand'}
-      title={isOpen ? `${memberLabel} needs help` : getAlertHeading(sos, { trip, ownMemberId })}
-      subtitle={`SOS raised ${formatAge(now - sos.raisedAt)} ago · ${trip.name}`}
-      onBack={onBack}
-      footer={footer}
+      title={isOpen ? `${name} needs help` : `SOS from ${name} is off`}
+      subtitle={isCurrentTrip ? ageText : `${ageText} · ${trip.name}`}
+      {...layoutProps}
     >
+      {children}
       <SosSenderCard sos={sos} trip={trip} />
-      {isOpen && isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title="No connection"
-          message={`${memberLabel} may not see your answer until you are back online.`}
-        />
+      {isOpen && (
+        <OfflineNotice message={`${name} may not see your answer until you are back online.`} />
       )}
     </SosLayout>
   );
