@@ -1,6 +1,7 @@
 // Runs the release entry with the real Firebase SDK and the real adapters, on a phone that is
 // offline. Only native modules are replaced.
 import range from 'lodash/range.js';
+import { Platform } from 'react-native';
 
 import { MINUTE_MS, SECOND_MS } from './functions/contract/time.js';
 import { createGroup } from './tests/support/createGroup.js';
@@ -17,9 +18,7 @@ const FIREBASE_VARIABLES = {
 };
 
 const nativeRequest = globalThis.expo.modules.ExpoFetchModule.NativeRequest.prototype;
-
-// Node's version ignores fake timers. Without it, Expo installs its polyfill, as on a phone.
-delete AbortSignal.timeout;
+const nodeTimeout = AbortSignal.timeout;
 
 /** Hermes has neither global, and libraries choose their implementation by them as they load. */
 function runWithoutNodeGlobals(callback) {
@@ -73,9 +72,14 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_MS, doNotFake: ['nextTick', 'setImmediate'] });
   nativeRequest.start = () => Promise.reject(new Error('Network request failed'));
   nativeRequest.cancel = jest.fn();
+  // Node's version ignores fake timers. Without it, Expo installs its polyfill, as on a phone.
+  delete AbortSignal.timeout;
 });
 
-afterEach(() => jest.clearAllTimers());
+afterEach(() => {
+  jest.clearAllTimers();
+  AbortSignal.timeout = nodeTimeout;
+});
 
 test('a fresh install reaches Onboarding', async () => {
   const { RootComponent } = launchProcess();
@@ -168,6 +172,23 @@ test('aborts a Firebase request that gets no response within 30 s', async () => 
 
   expect(nativeRequest.cancel).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === 'android') {
+  test('raises an SOS from the watch with no component mounted', async () => {
+    const database = await createActiveTripDatabase();
+    await launchProcess({ database }).deliverFixes([]);
+    const { DeviceEventEmitter, NativeModules } = require('react-native');
+    const responsePromise = new Promise((resolve) => {
+      NativeModules.WearConnectivity.sendMessage = resolve;
+    });
+    const sosId = crypto.randomUUID();
+
+    DeviceEventEmitter.emit('message', { text: JSON.stringify({ requestedAt: START_MS, sosId }) });
+
+    const { sosResult } = JSON.parse((await responsePromise).text);
+    expect(sosResult).toEqual({ id: sosId, refusalMessage: null });
+  });
+}
 
 test('names a missing Firebase variable', () => {
   delete process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
