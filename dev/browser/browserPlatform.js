@@ -32,6 +32,7 @@ export function createBrowserPlatform({ initialUrl, onOpenSettings }) {
     openDialer: (number) => showToast({ title: 'A phone opens its dialer', body: number }),
     composeSms: (text) => showToast({ title: 'A phone opens a text message', body: text }),
     openSettings: onOpenSettings,
+    openLocationSettings: onOpenSettings,
     openBatterySettings: onOpenSettings,
   };
   const onCall = (methodName, argument) => effectsByMethodName[methodName]?.(argument);

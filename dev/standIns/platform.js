@@ -26,6 +26,7 @@ export function createFakePlatform({ initialUrl = null, onCall } = {}) {
     shareText: createRecorder('shareText'),
     shareFile: createRecorder('shareFile'),
     openSettings: createRecorder('openSettings'),
+    openLocationSettings: createRecorder('openLocationSettings'),
     openBatterySettings: createRecorder('openBatterySettings'),
     openDialer: createRecorder('openDialer'),
     composeSms: createRecorder('composeSms'),

@@ -18,6 +18,8 @@ export class RefusedError extends Error {
   }
 }
 
+/** Returns null if there is no `error`. */
 export function getUserMessage(error) {
+  if (!error) return null;
   return error instanceof UserError ? error.message : 'Something went wrong. Please try again.';
 }

@@ -37,7 +37,10 @@ export async function renderApp(phone, { routeName, params, initialUrl, platform
     ...platformOverrides,
   };
 
-  render(<App services={phone.services} platform={platform} />);
+  // A string outside <Text> is an error on a phone, but not in a browser.
+  render(<App services={phone.services} platform={platform} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await screen.findAllByRole('heading');
   await act(flushPromises);
   if (routeName) await navigateTo(routeName, params);
