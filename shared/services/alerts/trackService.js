@@ -33,7 +33,9 @@ function summarizeTrack({ isMoving, states: { progress } }) {
   const hasProgress = progress !== undefined && progress.progressM !== null;
   return {
     isMoving,
-    progress: hasProgress ? pick(progress, ['progressM', 'remainingM', 'isOnRoute']) : null,
+    progress: hasProgress
+      ? pick(progress, ['progressM', 'remainingM', 'isOnRoute', 'isReversed'])
+      : null,
   };
 }
 
