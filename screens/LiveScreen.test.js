@@ -205,21 +205,24 @@ describe('the sharing count', () => {
 
 describe('notices', () => {
   test.each([
-    [{ permission: 'denied' }, /Your position is not shared/],
-    [{ areServicesEnabled: false }, /Location services are off/],
-    [{ isPrecise: false }, /Off-route alerts cannot work/],
-    [{ backgroundPermission: 'denied' }, /Updates stop when the app is closed/],
-  ])('the location status %j shows %s and links to the settings', async (status, expectedText) => {
-    const [ana] = (await createGroup()).phones;
-    ana.location.setStatus(status);
-    await ana.services.runTick();
-    const { platform } = await renderApp(ana, LIVE);
+    [{ permission: 'denied' }, /Your position is not shared/, 'openSettings'],
+    [{ areServicesEnabled: false }, /Location services are off/, 'openLocationSettings'],
+    [{ isPrecise: false }, /Off-route alerts cannot work/, 'openSettings'],
+    [{ backgroundPermission: 'denied' }, /Updates stop when the app is closed/, 'openSettings'],
+  ])(
+    'the location status %j shows %s with a link to %s',
+    async (status, expectedText, methodName) => {
+      const [ana] = (await createGroup()).phones;
+      ana.location.setStatus(status);
+      await ana.services.runTick();
+      const { platform } = await renderApp(ana, LIVE);
 
-    fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+      fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-    expect(platform.getCalls('openSettings')).toHaveLength(1);
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+      expect(platform.getCalls(methodName)).toHaveLength(1);
+    },
+  );
 
   test('the own position is not presented as shared while offline', async () => {
     const [ana] = (await createGroup()).phones;

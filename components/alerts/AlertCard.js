@@ -41,9 +41,7 @@ export function AlertCard({ alert, onPress }) {
             <Icon name={ICONS_BY_TYPE[alert.type]} color={tone.color} />
           </View>
           <View style={styles.texts}>
-            <Text variant="label" style={styles.heading}>
-              {heading}
-            </Text>
+            <Text variant="label">{heading}</Text>
             <AlertNotes alert={alert} trip={trip} />
           </View>
           {onPress && <Icon name="chevron-right" style={styles.chevron} />}
@@ -70,7 +68,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   iconCircle: { padding: 9, borderRadius: radii.pill },
   texts: { flex: 1 },
-  heading: { textAlign: 'left' },
   chevron: { alignSelf: 'center' },
   actions: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

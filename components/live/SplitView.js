@@ -19,7 +19,7 @@ export function SplitView({ map, team, enlargedPane, onEnlargePane }) {
   const layoutName = isWide ? 'wide' : (enlargedPane ?? 'even');
   const [mapStyle, teamStyle] = {
     wide: [styles.half, styles.half],
-    even: [styles.topPane, { flex: 1, minHeight: tabBarInset + MIN_TEAM_HEIGHT }],
+    even: [styles.topPane, [styles.bottomPane, { height: tabBarInset + MIN_TEAM_HEIGHT }]],
     map: [styles.fill, { height: tabBarInset + COLLAPSED_TEAM_HEIGHT }],
     team: [[styles.topPane, styles.invisible], styles.fill],
   }[layoutName];
@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   half: { width: '50%' },
   topPane: { height: '45%', flexShrink: 1 },
+  bottomPane: { flexGrow: 1, maxHeight: '62%' },
   // The map keeps its size, so that it can still center on a selected member.
   invisible: { position: 'absolute', width: '100%', opacity: 0, pointerEvents: 'none' },
 });

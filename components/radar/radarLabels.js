@@ -1,7 +1,7 @@
 import sumBy from 'lodash/sumBy.js';
 
 import { formatAge, formatDistance } from '../../shared/domain/format.js';
-import { shortenLabel } from '../../shared/domain/shortLabel.js';
+import { shortenLabel } from '../../shared/domain/memberLabel.js';
 
 const MAX_NAME_LENGTH = 11;
 const NARROW_CHARACTER_WIDTH = 7.5;

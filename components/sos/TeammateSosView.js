@@ -2,7 +2,7 @@ import { useNow } from '../../global/useNow.js';
 import { isOpenAlert } from '../../shared/domain/alerts/alertRecord.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { formatAge } from '../../shared/domain/format.js';
-import { shortenLabel } from '../../shared/domain/shortLabel.js';
+import { shortenLabel } from '../../shared/domain/memberLabel.js';
 import { OfflineNotice } from '../alerts/OfflineNotice.js';
 import { useAlertTrip } from '../alerts/useAlertTrip.js';
 import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
 import { spacing } from '../../global/theme.js';
-import { formatBearing, formatDistance } from '../../shared/domain/format.js';
+import { formatDistance } from '../../shared/domain/format.js';
 import { isLowBattery } from '../../shared/domain/readiness.js';
 import {
+  formatRelativeBearing,
   formatRelativeDistance,
   getRelativePosition,
   isImprecise,
@@ -40,7 +41,7 @@ export const TeamRow = memo(function TeamRow({
 
   const relativePosition = getRelativePosition({ position, ownPosition, now });
   const distanceText = relativePosition && formatRelativeDistance(relativePosition, units);
-  const bearingText = relativePosition && formatBearing(relativePosition.bearingDeg);
+  const bearingText = relativePosition && formatRelativeBearing(relativePosition);
   const updateText = formatLastUpdate(position, now);
   const batteryLevel = position?.battery ?? null;
   const batteryText = batteryLevel !== null && formatBattery(batteryLevel);
@@ -91,15 +92,19 @@ export const TeamRow = memo(function TeamRow({
             <Text variant="number" color={getDistanceColor(relativePosition, isFresh)}>
               {distanceText}
             </Text>
-            <View style={styles.bearing}>
-              <Icon
-                name="navigation"
-                size={14}
-                color="secondaryText"
-                style={{ transform: [{ rotate: `${Math.round(relativePosition.bearingDeg)}deg` }] }}
-              />
-              <Text variant="metadata">{bearingText}</Text>
-            </View>
+            {bearingText && (
+              <View style={styles.bearing}>
+                <Icon
+                  name="navigation"
+                  size={14}
+                  color="secondaryText"
+                  style={{
+                    transform: [{ rotate: `${Math.round(relativePosition.bearingDeg)}deg` }],
+                  }}
+                />
+                <Text variant="metadata">{bearingText}</Text>
+              </View>
+            )}
           </View>
         )}
       </View>

@@ -1,11 +1,6 @@
-import {
-  formatAge,
-  formatBearing,
-  formatDistance,
-  formatPercent,
-} from '../../shared/domain/format.js';
+import { formatAge, formatDistance, formatPercent } from '../../shared/domain/format.js';
 import { isLowBattery } from '../../shared/domain/readiness.js';
-import { formatRelativeDistance } from '../../shared/domain/teamStatus.js';
+import { formatRelativeBearing, formatRelativeDistance } from '../../shared/domain/teamStatus.js';
 import { isStale } from '../../shared/domain/trip.js';
 
 /** The Badge props of each status that `getTeam` returns. */
@@ -44,7 +39,8 @@ export function formatBattery(level) {
 /** Returns '300 m · E 90° from you' for a result of `getRelativePosition`. */
 export function formatRelativePosition(relativePosition, units) {
   const distanceText = formatRelativeDistance(relativePosition, units);
-  return `${distanceText} · ${formatBearing(relativePosition.bearingDeg)} from you`;
+  const bearingText = formatRelativeBearing(relativePosition);
+  return bearingText ? `${distanceText} · ${bearingText} from you` : `${distanceText} from you`;
 }
 
 export function formatLead(leadM, units) {

@@ -2,15 +2,8 @@ import maxBy from 'lodash/maxBy.js';
 
 import { isOpenAlert } from './alerts/alertRecord.js';
 import { getAlertTitle, getMemberLabel } from './alerts/alertText.js';
-import {
-  formatCoordinates,
-  formatCount,
-  formatDateTime,
-  formatDistance,
-  formatTime,
-} from './format.js';
-
-const MAX_LISTED_NAME_COUNT = 3;
+import { formatCoordinates, formatDateTime, formatDistance, formatTime } from './format.js';
+import { formatLabelList } from './memberLabel.js';
 
 const RESOLVED_TITLES = {
   sos: 'SOS',
@@ -48,10 +41,7 @@ export function getAcknowledgementText(alert, { trip, ownMemberId }) {
   const names = alert.acknowledgements.map(({ memberId }) =>
     memberId === ownMemberId ? 'you' : getMemberLabel(trip, memberId),
   );
-  if (names.length === 0) return null;
-  const text = `Acknowledged by ${names.slice(0, MAX_LISTED_NAME_COUNT).join(', ')}`;
-  const unlistedCount = names.length - MAX_LISTED_NAME_COUNT;
-  return unlistedCount > 0 ? `${text} and ${formatCount(unlistedCount, 'other')}` : text;
+  return names.length > 0 ? `Acknowledged by ${formatLabelList(names)}` : null;
 }
 
 /** One acknowledgement settles an automatic alert, but every teammate acknowledges an SOS. */

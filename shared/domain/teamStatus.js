@@ -4,7 +4,7 @@ import sortBy from 'lodash/sortBy.js';
 
 import { ALERT_TYPES } from '../../functions/contract/schemas.js';
 import { getBreakEndsAt } from './breaks.js';
-import { formatDistance } from './format.js';
+import { formatBearing, formatDistance } from './format.js';
 import { getBearingDeg, getDistanceM } from './geo.js';
 import { isLowBattery } from './readiness.js';
 import { getCurrentMembers, isStale } from './trip.js';
@@ -76,13 +76,21 @@ export function isImprecise(position) {
 /** Returns where `position` lies from `ownPosition`, or null unless both are known. */
 export function getRelativePosition({ position, ownPosition, now }) {
   if (!position || !ownPosition) return null;
+  const distanceM = getDistanceM(ownPosition, position);
   return {
-    distanceM: getDistanceM(ownPosition, position),
+    distanceM,
     bearingDeg: getBearingDeg(ownPosition, position),
+    // Within the error of a fix, the bearing can point anywhere.
+    hasReliableBearing: distanceM > Math.max(position.accuracyM, ownPosition.accuracyM),
     isApproximate: isStale(ownPosition, now) || isImprecise(ownPosition) || isImprecise(position),
   };
 }
 
 export function formatRelativeDistance({ distanceM, isApproximate }, units) {
   return `${isApproximate ? '~' : ''}${formatDistance(distanceM, units)}`;
+}
+
+/** Returns null for an unreliable bearing. */
+export function formatRelativeBearing({ bearingDeg, hasReliableBearing }) {
+  return hasReliableBearing ? formatBearing(bearingDeg) : null;
 }

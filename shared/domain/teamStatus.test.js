@@ -91,6 +91,7 @@ describe('getRelativePosition', () => {
     expect(getRelativePosition({ position, ownPosition: createPosition(), now: NOW })).toEqual({
       distanceM: expect.closeTo(300, 0),
       bearingDeg: expect.closeTo(90, 0),
+      hasReliableBearing: true,
       isApproximate: false,
     });
   });
@@ -104,6 +105,18 @@ describe('getRelativePosition', () => {
     const position = createPosition(teammateOverrides);
 
     expect(getRelativePosition({ position, ownPosition, now: NOW }).isApproximate).toBe(true);
+  });
+
+  test('has no reliable bearing within the accuracy of the fixes', () => {
+    const position = createPosition({ eastM: 5, accuracyM: 8 });
+
+    const relativePosition = getRelativePosition({
+      position,
+      ownPosition: createPosition(),
+      now: NOW,
+    });
+
+    expect(relativePosition.hasReliableBearing).toBe(false);
   });
 
   test('returns null without an own position', () => {

@@ -7,7 +7,7 @@ import { timeSchema, uuidSchema } from '../../functions/contract/schemas.js';
 const teammateSchema = v.object({
   label: v.string(),
   distanceText: v.string(),
-  bearingText: v.string(),
+  bearingText: v.nullable(v.string()),
   /** The age of the older of the two positions that the distance is measured between. */
   ageMs: v.number(),
 });

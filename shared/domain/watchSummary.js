@@ -2,10 +2,10 @@ import sortBy from 'lodash/sortBy.js';
 
 import { getAlertPosition } from './alertDetails.js';
 import { getAlertTitle, getMemberLabel, getSosStatusText } from './alerts/alertText.js';
-import { formatBearing } from './format.js';
-import { shortenLabel } from './shortLabel.js';
+import { shortenLabel } from './memberLabel.js';
 import {
   findNearestTeammate,
+  formatRelativeBearing,
   formatRelativeDistance,
   getRelativePosition,
   getTeam,
@@ -24,7 +24,7 @@ function summarizeTeammate({ memberId, position }, phoneState) {
   return {
     label: getMemberLabel(trip, memberId),
     distanceText: formatRelativeDistance(relativePosition, units),
-    bearingText: formatBearing(relativePosition.bearingDeg),
+    bearingText: formatRelativeBearing(relativePosition),
     ageMs: now - Math.min(ownPosition.recordedAt, position.recordedAt),
   };
 }

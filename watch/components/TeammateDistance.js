@@ -26,9 +26,11 @@ export function TeammateDistance({ teammate, missingText, summaryAgeMs, linkStat
         <WatchText variant="largeNumber" color={color}>
           {distanceText}
         </WatchText>
-        <WatchText variant="number" color={color}>
-          {bearingText}
-        </WatchText>
+        {bearingText && (
+          <WatchText variant="number" color={color}>
+            {bearingText}
+          </WatchText>
+        )}
       </View>
       <View style={styles.row}>
         <WatchText color={color} numberOfLines={1} ellipsizeMode="middle" style={styles.label}>

@@ -1,6 +1,7 @@
-import { formatAge, formatBearing, formatDistance, formatPercent, formatTime } from '../format.js';
-import { getBearingDeg, getDistanceM } from '../geo.js';
+import { formatAge, formatDistance, formatPercent, formatTime } from '../format.js';
+import { formatLabelList, isolateLabel } from '../memberLabel.js';
 import { isLowBattery } from '../readiness.js';
+import { formatRelativeBearing, getRelativePosition } from '../teamStatus.js';
 import { findMember, isStale } from '../trip.js';
 
 const OWN_TITLES = {
@@ -16,18 +17,19 @@ export function getMemberLabel(trip, memberId) {
 }
 
 export function getAlertTitle(alert, { memberLabel, isOwn }) {
+  const name = isolateLabel(memberLabel);
   const teammateTitles = {
-    sos: `SOS from ${memberLabel}`,
-    no_movement: `${memberLabel} is not moving`,
-    route_deviation: `${memberLabel} is off route`,
-    lost_contact: `Lost contact with ${memberLabel}`,
+    sos: `SOS from ${name}`,
+    no_movement: `${name} is not moving`,
+    route_deviation: `${name} is off route`,
+    lost_contact: `Lost contact with ${name}`,
   };
   return (isOwn ? OWN_TITLES : teammateTitles)[alert.type];
 }
 
 export function getSosStatusText(sos, trip) {
   const labels = sos.acknowledgements.map(({ memberId }) => getMemberLabel(trip, memberId));
-  if (labels.length > 0) return `Seen by ${labels.join(', ')}`;
+  if (labels.length > 0) return `Seen by ${formatLabelList(labels)}`;
   const paths = ['online', 'nearby'].filter((path) => sos.sentAtByPath[path] !== undefined);
   return paths.length > 0 ? `Sent via ${paths.join(' and ')}` : 'Not sent yet';
 }
@@ -36,10 +38,11 @@ export function getSosStatusText(sos, trip) {
 export function describeTeammatePosition({ position, ownPosition, units, now }) {
   if (!position) return 'No position known';
   const parts = [`Position at ${formatTime(position.recordedAt)}`];
-  if (ownPosition) {
-    const distance = formatDistance(getDistanceM(ownPosition, position), units);
-    const bearingDeg = getBearingDeg(ownPosition, position);
-    const offset = bearingDeg === null ? distance : `${distance} ${formatBearing(bearingDeg)}`;
+  const relativePosition = getRelativePosition({ position, ownPosition, now });
+  if (relativePosition) {
+    const distance = formatDistance(relativePosition.distanceM, units);
+    const bearing = formatRelativeBearing(relativePosition);
+    const offset = bearing === null ? distance : `${distance} ${bearing}`;
     const origin = isStale(ownPosition, now)
       ? `where you were ${formatAge(now - ownPosition.recordedAt)} ago`
       : 'you';
