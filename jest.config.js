@@ -28,6 +28,8 @@ function getTransformIgnorePatterns(packageNames) {
 
 const nodeProject = {
   testEnvironment: 'node',
+  // Looking up a global is slow in Jest's sandbox, and the simulations use these in their loops.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object'],
   transform: {
     '\\.m?js$': [
       'babel-jest',
@@ -51,6 +53,7 @@ const reactNativeProject = {
 
 export default {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...nodeProject,
@@ -60,6 +63,7 @@ export default {
         '<rootDir>/tests/simulation/**/*.test.js',
       ],
       testPathIgnorePatterns: ['/node_modules/', '<rootDir>/shared/device/'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpUnitTests.js'],
     },
     {
       ...reactNativeProject,

@@ -68,7 +68,7 @@ export function createServices({
   const outbox = createOutboxService({ storage, clock });
   const trips = createTripService({ storage, outbox, settings, clock });
   const routes = createRouteService({ storage, trips });
-  const positions = createPositionService({ storage, trips });
+  const positions = createPositionService();
 
   // Alerts
   const tracks = createTrackService({ storage, routes, positions, clock });

@@ -4,12 +4,12 @@ import { flushPromises } from '../../tests/support/flushPromises.js';
 import { unlockPlus } from '../../tests/support/unlockPlus.js';
 import { UnavailableError } from '../domain/errors.js';
 
-let ana, ben, server, tripId, simulate;
+let ana, ben, server, simulate;
 
 beforeEach(async () => {
   const group = await createGroup();
   [ana, ben] = group.phones;
-  ({ server, tripId, simulate } = group);
+  ({ server, simulate } = group);
   await unlockPlus({ server, services: ben.services });
   await simulate(2 * MINUTE_MS, { walking: [ben], northM: 200 });
 });
@@ -57,7 +57,7 @@ test('no notification stays shown or scheduled', async () => {
 test('a teammate’s phone keeps its history', async () => {
   await deleteAllData();
 
-  expect(await ana.services.positions.listPositions(tripId)).toHaveLength(4);
+  expect(await ana.listStoredPositions()).toHaveLength(4);
 });
 
 test('the phone takes a new uid', async () => {

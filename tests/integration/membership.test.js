@@ -117,7 +117,7 @@ describe('deleting all data', () => {
     await ben.services.deletion.deleteAllData();
 
     await waitUntil(() => expect(ana.getAlerts()).toMatchObject([{ resolution: 'member_left' }]));
-    expect(await ana.services.positions.listPositions(tripId)).toHaveLength(2);
+    expect(await ana.listStoredPositions()).toHaveLength(2);
   });
 
   test("as the organizer ends the trip on a teammate's phone", async () => {

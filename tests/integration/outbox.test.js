@@ -37,11 +37,7 @@ describe('when the server always refuses the third of 50 queued positions', () =
   });
 
   test('a teammate receives the other 49 and sees the current one', async () => {
-    const { positions } = ben.services;
-
-    await waitUntil(async () =>
-      expect(await positions.listPositions(group.tripId)).toHaveLength(49),
-    );
+    await waitUntil(async () => expect(await ben.listStoredPositions()).toHaveLength(49));
 
     expect(ben.getNewestPosition(ana).recordedAt).toBe(clock.now());
   });
@@ -66,7 +62,6 @@ describe('when a phone reconnects with 600 positions from 5 hours offline', () =
     const {
       phones: [ana, ben],
       clock,
-      tripId,
       recordWalk,
       listServerDocuments,
     } = await createEmulatorGroup();
@@ -82,7 +77,7 @@ describe('when a phone reconnects with 600 positions from 5 hours offline', () =
     reconnectedAt = clock.now();
     await ana.setIsOnline(true);
     await waitUntilSent(ana);
-    await waitUntil(async () => (await positions.listPositions(tripId)).length === 600);
+    await waitUntil(async () => (await ben.listStoredPositions()).length === 600);
 
     serverPositions = await listServerDocuments('positions');
     soundedTitles = ben.getSoundedTitles();

@@ -102,7 +102,7 @@ test('the outage makes one notification per phone', () => {
 test('nothing of the drive home is stored on the phone or the server', async () => {
   const driver = getPhone(DRIVE_HOME.name);
   const storedPositions = [
-    ...(await driver.services.positions.listPositions(group.tripId)),
+    ...(await driver.listStoredPositions()),
     ...group.server.listPositions(group.tripId),
   ].filter(({ memberId }) => memberId === driver.memberId);
 

@@ -63,6 +63,11 @@ export async function createPhone({
     getAlerts: (fields) => filter(phone.services.alerts.store.getState().alerts, fields),
     getOpenAlerts: (fields) => phone.services.alerts.listOpenAlerts(fields),
     getNewestPosition: (member) => phone.services.positions.getNewestPosition(member.memberId),
+    listStoredPositions: () =>
+      adapters.database.getAllAsync(
+        `SELECT id, member_id AS memberId, recorded_at AS recordedAt, accuracy_m AS accuracyM
+         FROM positions ORDER BY recorded_at`,
+      ),
     getSoundedTitles: () =>
       adapters.notifications.history
         .filter(({ channel }) => channel !== 'silent')

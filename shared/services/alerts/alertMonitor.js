@@ -77,17 +77,19 @@ export function createAlertMonitor(dependencies) {
     return [{ ...createAlert(trip, memberId, { type, raisedAt, position }), id: openAlert.id }];
   }
 
-  async function evaluateLostContact(trip) {
+  /** New positions concern only their own members. Without any, every member is evaluated. */
+  async function evaluateLostContact(trip, newPositions) {
     if (trip?.state !== 'active') {
       awaitingSince = null;
       return;
     }
     const now = clock.now();
     const canRaise = canRaiseLostContact(trip, now);
+    const senderIds = new Set(newPositions.map((position) => position.memberId));
     await alerts.saveRecords(
-      getCurrentMembers(trip).flatMap((member) =>
-        getLostContactChanges({ trip, member, canRaise, now }),
-      ),
+      getCurrentMembers(trip)
+        .filter(({ memberId }) => senderIds.size === 0 || senderIds.has(memberId))
+        .flatMap((member) => getLostContactChanges({ trip, member, canRaise, now })),
     );
   }
 
@@ -107,7 +109,7 @@ export function createAlertMonitor(dependencies) {
       await alerts.loadRecentTrips();
       await runIsolated([
         () => evaluateTracks(trip, newPositions),
-        () => evaluateLostContact(trip),
+        () => evaluateLostContact(trip, newPositions),
         () =>
           alerts.saveRecords(
             alerts.listOpenAlerts().flatMap((alert) => getUnmonitoredChanges(alert, trip)),

@@ -103,7 +103,7 @@ describe('after both phones reconnect', () => {
 
   test('the server and the teammate each hold every position once', async () => {
     expect(server.listPositions(tripId)).toHaveLength(4);
-    expect(await ana.services.positions.listPositions(tripId)).toHaveLength(4);
+    expect(await ana.listStoredPositions()).toHaveLength(4);
   });
 
   test('the SOS names both paths', () => {

@@ -105,7 +105,7 @@ test('positions recorded with a full disk are stored once there is space', async
   await clock.advance(10 * SECOND_MS);
   await ben.restart();
 
-  expect(await ben.services.positions.listPositions(tripId)).toHaveLength(4);
+  expect(await ben.listStoredPositions()).toHaveLength(4);
 });
 
 test('an unsaved position recorded after the end leaves the outbox', async () => {

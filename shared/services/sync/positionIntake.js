@@ -3,13 +3,16 @@ import uniqBy from 'lodash/uniqBy.js';
 import pLimit from 'p-limit';
 
 import { positionSchema } from '../../../functions/contract/schemas.js';
+import { SECOND_MS } from '../../../functions/contract/time.js';
 import { deleteOutdatedCheckpoints } from '../../data/checkpointRepository.js';
 import { savePositionCursor } from '../../data/cursorRepository.js';
 import { createPositionRow } from '../../data/outboxRows.js';
-import { findStoredPositionIds, insertPositions } from '../../data/positionRepository.js';
+import { readRecordedAtById, savePositions } from '../../data/positionRepository.js';
 import { addEnvelope, parseDocuments } from '../../domain/documents.js';
 
 const positionDocumentSchema = addEnvelope(positionSchema);
+// A clock that follows the server's can still be ahead of it by a round trip.
+const MAX_CLOCK_ERROR_MS = 10 * SECOND_MS;
 
 /** The one entry for own and received positions: validate, deduplicate, store, evaluate. */
 export function createPositionIntake({ storage, outbox, trips, positions, alertMonitor, clock }) {
@@ -17,9 +20,22 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
   // Positions whose write waits for disk space.
   const unsavedPositionsById = new Map();
 
-  function parsePositions({ tripId, documents, path }) {
+  /**
+   * A known position counts as new if the server received it before its stored recordedAt. This
+   * phone's clock was ahead then, and it has to date the position as its teammates do.
+   */
+  async function dropKnownDocuments(documents) {
+    const ids = documents.map((document) => document.id);
+    const recordedAtById = await storage.read((database) => readRecordedAtById(database, ids));
+    return uniqBy(documents, 'id').filter(({ id, receivedAt = Infinity }) => {
+      const recordedAt = unsavedPositionsById.get(id)?.recordedAt ?? recordedAtById.get(id);
+      return recordedAt === undefined || receivedAt < recordedAt - MAX_CLOCK_ERROR_MS;
+    });
+  }
+
+  function createPositions(documents, { tripId, path }) {
     const now = clock.now();
-    return parseDocuments(positionDocumentSchema, documents)
+    return documents
       .map(({ receivedAt = now, ...document }) => ({
         ...document,
         tripId,
@@ -28,14 +44,6 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
         recordedAt: Math.min(document.recordedAt, receivedAt, now),
       }))
       .sort((first, second) => first.recordedAt - second.recordedAt);
-  }
-
-  async function dropStoredPositions(candidates) {
-    const ids = candidates.map((position) => position.id);
-    const storedIds = await storage.read((database) => findStoredPositionIds(database, ids));
-    return uniqBy(candidates, 'id').filter(
-      ({ id }) => !storedIds.has(id) && !unsavedPositionsById.has(id),
-    );
   }
 
   function isNewestOfMember({ memberId, recordedAt }) {
@@ -57,11 +65,13 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
 
   async function storePositions({ tripId, documents, path, cursor, isOwn = false }) {
     if (documents.length === 0 || !trips.getTrip(tripId)) return;
-    const newPositions = await dropStoredPositions(parsePositions({ tripId, documents, path }));
+    const validDocuments = parseDocuments(positionDocumentSchema, documents);
+    const newDocuments = await dropKnownDocuments(validDocuments);
+    const newPositions = createPositions(newDocuments, { tripId, path });
     const isSaved = await outbox.enqueue({
       rows: isOwn ? newPositions.map(createPositionRow) : [],
       async saveRecords(database) {
-        await insertPositions(database, newPositions);
+        await savePositions(database, newPositions);
         for (const earliest of uniqBy(newPositions, 'memberId')) {
           await deleteOutdatedCheckpoints(database, earliest);
         }

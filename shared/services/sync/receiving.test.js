@@ -1,16 +1,15 @@
 import { createFakeNetwork } from '../../../dev/standIns/network.js';
-import { MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
 import { createGroup } from '../../../tests/support/createGroup.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
 import { UnavailableError } from '../../domain/errors.js';
 
-let ana, ben, clock, tripId, simulate;
+let ana, ben, clock, simulate;
 
 beforeEach(async () => {
   ({
     phones: [ana, ben],
     clock,
-    tripId,
     simulate,
   } = await createGroup({ getPhoneOptions: () => ({ network: createFakeNetwork() }) }));
 });
@@ -24,7 +23,7 @@ test('a restart fetches a backlog that is older than the positions already recei
 
   await ana.restart();
 
-  expect(await ana.services.positions.listPositions(tripId)).toHaveLength(20);
+  expect(await ana.listStoredPositions()).toHaveLength(20);
 });
 
 test('a restart fetches only the last minute of positions again', async () => {
@@ -74,4 +73,23 @@ describe('an SOS that a dead listener stream has missed', () => {
 
     expect(ana.getOpenAlerts({ type: 'sos' })).toHaveLength(1);
   });
+});
+
+test('an own position recorded with the clock a day ahead takes the time of its upload', async () => {
+  let skewMs = 0;
+  const group = await createGroup({
+    names: ['Cleo'],
+    getPhoneOptions: (_, { clock: serverClock }) => ({
+      clock: { ...serverClock, now: () => serverClock.now() + skewMs },
+    }),
+  });
+  const [cleo] = group.phones;
+  await cleo.setIsOnline(false);
+  skewMs = DAY_MS;
+  await cleo.reportFix();
+  skewMs = 0;
+
+  await cleo.setIsOnline(true);
+
+  expect(cleo.getNewestPosition(cleo).recordedAt).toBe(group.clock.now());
 });

@@ -1,9 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { listTripPositions } from '../../data/positionRepository.js';
-
 /** Holds each member's newest position in the current trip. */
-export function createPositionService({ storage, trips }) {
+export function createPositionService() {
   const store = createStore(() => ({ newestByMemberId: {} }));
 
   function getNewestPosition(memberId) {
@@ -17,7 +15,8 @@ export function createPositionService({ storage, trips }) {
   }
 
   function setNewestPosition(position) {
-    if (getNewestPosition(position.memberId)?.id !== position.id) replacePosition(position);
+    const { id, recordedAt } = getNewestPosition(position.memberId) ?? {};
+    if (id !== position.id || recordedAt !== position.recordedAt) replacePosition(position);
   }
 
   /** A position that came on both paths shows as nearby, whichever was first. */
@@ -30,20 +29,11 @@ export function createPositionService({ storage, trips }) {
     }
   }
 
-  /** Every member's positions between the start and the end of the trip, in recordedAt order. */
-  async function listPositions(tripId) {
-    const { startedAt, endedAt } = trips.getTrip(tripId);
-    if (startedAt === null) return [];
-    const range = { tripId, from: startedAt, to: endedAt ?? Number.MAX_SAFE_INTEGER };
-    return storage.read((database) => listTripPositions(database, range));
-  }
-
   return {
     store,
     getNewestPosition,
     setNewestPosition,
     clearNewestPositions: () => store.setState({ newestByMemberId: {} }),
     markReceivedNearby,
-    listPositions,
   };
 }

@@ -95,9 +95,7 @@ function createRecoverySteps(hikers) {
 }
 
 async function getHikerOutcome({ phone, recordedFixes, raisedSosIds, openSosId }) {
-  const positions = await phone.database.getAllAsync(
-    'SELECT member_id AS memberId, accuracy_m AS accuracyM FROM positions',
-  );
+  const positions = await phone.listStoredPositions();
   const { pendingCount } = phone.services.outbox.store.getState();
   return {
     memberId: phone.memberId,
