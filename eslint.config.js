@@ -48,6 +48,12 @@ const propertiesMissingInHermes = [
   })),
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const stringOutsideText = {
+  selector:
+    'JSXElement:not([openingElement.name.name=/Text$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A string outside <Text> is an error on a phone, but not in a browser.',
+};
+
 export default [
   { ignores: ['**/generated/', '**/dist/', '**/.expo/', '**/android/', '**/ios/'] },
   ...expoConfig,
@@ -61,6 +67,7 @@ export default [
       ],
       'import/no-unresolved': ['error', { ignore: ['/generated/'] }],
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': ['error', stringOutsideText],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
