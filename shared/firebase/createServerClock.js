@@ -1,9 +1,11 @@
 import clamp from 'lodash/clamp.js';
 
-import { SECOND_MS } from '../../functions/contract/time.js';
+import { MINUTE_MS, SECOND_MS } from '../../functions/contract/time.js';
 import { startStopwatch } from './stopwatch.js';
 
-const OFFSET_KEY = 'serverClockOffsetMs';
+const STATE_KEY = 'serverClock';
+const INITIAL_STATE = { offsetMs: 0, savedAt: 0 };
+const SAVE_INTERVAL_MS = MINUTE_MS;
 const MIN_CORRECTION_MS = SECOND_MS;
 
 /**
@@ -11,12 +13,19 @@ const MIN_CORRECTION_MS = SECOND_MS;
  * their own clocks say. `storage` has getItemSync and setItemSync, as expo-sqlite/kv-store does.
  */
 export function createServerClock({ backend, storage }) {
-  let offsetMs = loadOffsetMs(storage);
+  let { offsetMs, savedAt } = loadState(storage);
+  // A phone whose battery has died can start with its clock far in the past.
+  offsetMs = Math.max(offsetMs, savedAt - Date.now());
   let readStopwatch = startStopwatch();
 
   function setOffsetMs(newOffsetMs) {
     offsetMs = newOffsetMs;
-    saveOffsetMs(storage, offsetMs);
+    saveCurrentState();
+  }
+
+  function saveCurrentState() {
+    savedAt = Date.now() + offsetMs;
+    saveState(storage, { offsetMs, savedAt });
   }
 
   // Compensates a device clock that was set back, which would otherwise hide lost contact until
@@ -38,7 +47,11 @@ export function createServerClock({ backend, storage }) {
 
   return {
     getOffsetMs,
-    now: () => getOffsetMs() + Date.now(),
+    now() {
+      const timeMs = getOffsetMs() + Date.now();
+      if (timeMs - savedAt >= SAVE_INTERVAL_MS) saveCurrentState();
+      return timeMs;
+    },
     setInterval(callback, intervalMs) {
       const timerId = setInterval(callback, intervalMs);
       return () => clearInterval(timerId);
@@ -48,18 +61,18 @@ export function createServerClock({ backend, storage }) {
 
 // A storage failure must not stop the clock: the next sample restores the offset.
 
-function loadOffsetMs(storage) {
+function loadState(storage) {
   try {
-    return Number(storage.getItemSync(OFFSET_KEY)) || 0;
+    return { ...INITIAL_STATE, ...JSON.parse(storage.getItemSync(STATE_KEY)) };
   } catch (error) {
     console.warn('Cannot load the clock offset', error);
-    return 0;
+    return INITIAL_STATE;
   }
 }
 
-function saveOffsetMs(storage, offsetMs) {
+function saveState(storage, state) {
   try {
-    storage.setItemSync(OFFSET_KEY, String(offsetMs));
+    storage.setItemSync(STATE_KEY, JSON.stringify(state));
   } catch (error) {
     console.warn('Cannot save the clock offset', error);
   }

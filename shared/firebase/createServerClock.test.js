@@ -21,7 +21,7 @@ beforeEach(() => {
   sampler = createServerTimeSampler();
   const items = new Map();
   storage = {
-    getItemSync: (key) => items.get(key),
+    getItemSync: (key) => items.get(key) ?? null,
     setItemSync: (key, text) => items.set(key, text),
   };
 });
@@ -65,6 +65,14 @@ test('keeps counting when the device clock is set back offline', () => {
   jest.advanceTimersByTime(MINUTE_MS);
 
   expect(clock.now()).toBe(NOON + MINUTE_MS);
+});
+
+test('continues from its last time when the phone restarts with its clock reset', () => {
+  createClock().now();
+
+  jest.setSystemTime(0);
+
+  expect(createClock().now()).toBe(NOON);
 });
 
 test('ignores a response that is handled after the phone has slept', () => {

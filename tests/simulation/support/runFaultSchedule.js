@@ -33,6 +33,11 @@ async function reportFix(hiker) {
   if (phone.getNewestPosition(phone)?.accuracyM === accuracyM) hiker.recordedFixes.push(accuracyM);
 }
 
+/** What a full disk has refused exists only in memory, and no design lets it survive a kill. */
+function canBeKilled(phone) {
+  return !phone.services.storage.store.getState().hasWriteFailure;
+}
+
 const ACTIONS = {
   async advanceMinutes(_, minutes, { clock, hikers }) {
     for (let elapsedMs = 0; elapsedMs < minutes * MINUTE_MS; elapsedMs += FIX_INTERVAL_MS) {
@@ -72,8 +77,17 @@ const ACTIONS = {
   skewClockMinutes: ({ phone }, minutes) => phone.clock.setSkewMs(minutes * MINUTE_MS),
   setIsDiskFull: ({ phone }, isDiskFull) => phone.database.setIsDiskFull(isDiskFull),
   async restart({ phone }) {
-    // What a full disk has refused exists only in memory, and no design lets it survive a kill.
-    if (!phone.services.storage.store.getState().hasWriteFailure) await phone.restart();
+    if (canBeKilled(phone)) await phone.restart();
+  },
+  /** The phone's clock does not count the time that it is off. */
+  async powerOffMinutes(hiker, minutes, group) {
+    const { phone } = hiker;
+    if (!canBeKilled(phone)) return;
+    const stoppedAt = phone.clock.now();
+    phone.services.stop();
+    await ACTIONS.advanceMinutes(hiker, minutes, group);
+    phone.clock.setSkewMs(stoppedAt - group.clock.now());
+    await phone.restart();
   },
 };
 
