@@ -1,12 +1,12 @@
-import { ButtonRow } from './ButtonRow.js';
 import { PanelButton } from './PanelButton.js';
+import { PanelRow } from './PanelRow.js';
 import { PanelText } from './PanelText.js';
 
 export function ChoiceRow({ label, value, options, onChange }) {
   return (
     <>
       <PanelText>{label}</PanelText>
-      <ButtonRow role="radiogroup" aria-label={label}>
+      <PanelRow role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <PanelButton
             key={option.label}
@@ -17,7 +17,7 @@ export function ChoiceRow({ label, value, options, onChange }) {
             onPress={() => onChange(option.value)}
           />
         ))}
-      </ButtonRow>
+      </PanelRow>
     </>
   );
 }

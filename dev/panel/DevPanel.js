@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import { colors, spacing } from '../../global/theme.js';
 import { WatchPreview } from '../watch/WatchPreview.js';
-import { ButtonRow } from './ButtonRow.js';
 import { NotificationList } from './NotificationList.js';
 import { PanelButton } from './PanelButton.js';
 import { PhoneControls } from './PhoneControls.js';
@@ -23,19 +22,18 @@ export function DevPanel({ session, style }) {
       edges={['right']}
       style={[styles.panel, style]}
     >
-      <View style={styles.tabs}>
-        <ButtonRow role="tablist">
-          {TAB_NAMES.map((name) => (
-            <PanelButton
-              key={name}
-              role="tab"
-              aria-selected={name === tabName}
-              label={name}
-              isSelected={name === tabName}
-              onPress={() => session.panelStore.setState({ tabName: name })}
-            />
-          ))}
-        </ButtonRow>
+      <View role="tablist" style={styles.tabs}>
+        {TAB_NAMES.map((name) => (
+          <PanelButton
+            key={name}
+            role="tab"
+            aria-selected={name === tabName}
+            label={name}
+            isSelected={name === tabName}
+            onPress={() => session.panelStore.setState({ tabName: name })}
+            style={styles.tab}
+          />
+        ))}
       </View>
       <ScrollView key={tabName}>
         {tabName === 'Trip' && <TripControls session={session} />}
@@ -52,5 +50,11 @@ export function DevPanel({ session, style }) {
 
 const styles = StyleSheet.create({
   panel: { borderColor: colors.text, backgroundColor: colors.surface },
-  tabs: { padding: spacing.xs, backgroundColor: colors.mutedSurface },
+  tabs: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    padding: spacing.xs,
+    backgroundColor: colors.mutedSurface,
+  },
+  tab: { flex: 1, paddingHorizontal: 0 },
 });

@@ -2,10 +2,10 @@ import { useStore } from 'zustand';
 
 import { isPastTrip } from '../../shared/domain/trip.js';
 import { waitUntilConfirmed } from '../simulation/sampleTrip.js';
-import { ButtonRow } from './ButtonRow.js';
 import { ConnectionChoice } from './ConnectionChoice.js';
 import { MovementChoice } from './MovementChoice.js';
 import { PanelButton } from './PanelButton.js';
+import { PanelRow } from './PanelRow.js';
 import { PanelSection } from './PanelSection.js';
 import { PanelText } from './PanelText.js';
 
@@ -36,7 +36,7 @@ export function HikerControls({ hiker, onLeft }) {
       {trip.isOrganizer && <PanelText>Organizer. Join code {trip.joinCode}</PanelText>}
       <MovementChoice walker={hiker.walker} />
       <ConnectionChoice backend={hiker.backend} />
-      <ButtonRow>
+      <PanelRow>
         {trip.state === 'active' && !ownSos && (
           <PanelButton label="Raise SOS" onPress={alertActions.raiseSos} />
         )}
@@ -54,7 +54,7 @@ export function HikerControls({ hiker, onLeft }) {
         ) : (
           <PanelButton label="Leave trip" onPress={leaveTrip} />
         )}
-      </ButtonRow>
+      </PanelRow>
     </PanelSection>
   );
 }

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
-import { ButtonRow } from './ButtonRow.js';
 import { PanelButton } from './PanelButton.js';
+import { PanelRow } from './PanelRow.js';
 import { PanelSection } from './PanelSection.js';
 import { PanelText } from './PanelText.js';
 
@@ -23,7 +23,7 @@ export function NotificationList({ session: { notifications, hasRealNotification
         <PanelSection key={id} title={title}>
           <PanelText>{body}</PanelText>
           <PanelText>Channel: {channel}</PanelText>
-          <ButtonRow>
+          <PanelRow>
             <PanelButton label="Open" onPress={() => notifications.respond(id, 'open')} />
             {canAcknowledge && (
               <PanelButton
@@ -32,15 +32,15 @@ export function NotificationList({ session: { notifications, hasRealNotification
               />
             )}
             <PanelButton label="Dismiss" onPress={() => notifications.dismiss(id)} />
-          </ButtonRow>
+          </PanelRow>
         </PanelSection>
       ))}
       {scheduled.map(({ id, title, body }) => (
         <PanelSection key={id} title={`Scheduled: ${title}`}>
           <PanelText>{body}</PanelText>
-          <ButtonRow>
+          <PanelRow>
             <PanelButton label="Show now" onPress={() => notifications.showScheduled(id)} />
-          </ButtonRow>
+          </PanelRow>
         </PanelSection>
       ))}
     </>

@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '../../global/theme.js';
 import { showToast } from './toast.js';
 
 /** Disabled while the promise of `onPress` is pending. A rejection appears as a toast. */
-export function PanelButton({ label, onPress, isSelected = false, ...pressableProps }) {
+export function PanelButton({ label, onPress, isSelected = false, style, ...pressableProps }) {
   const [isPending, setIsPending] = useState(false);
 
   async function handlePress() {
@@ -26,6 +26,7 @@ export function PanelButton({ label, onPress, isSelected = false, ...pressablePr
       onPress={handlePress}
       style={({ pressed }) => [
         styles.button,
+        style,
         isSelected && styles.selectedButton,
         pressed && styles.pressedButton,
       ]}

@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import { ButtonRow } from './ButtonRow.js';
 import { ChoiceRow } from './ChoiceRow.js';
 import { PanelButton } from './PanelButton.js';
+import { PanelRow } from './PanelRow.js';
 import { PanelSection } from './PanelSection.js';
 import { PanelText } from './PanelText.js';
 
@@ -32,7 +32,7 @@ export function StoreControls({ billing, entitlement }) {
       />
       <PanelText>Purchase on the store account: {purchase?.kind ?? 'none'}</PanelText>
       {purchase && (
-        <ButtonRow>
+        <PanelRow>
           <PanelButton
             label={purchase.kind === 'annual' ? 'Lapse subscription' : 'Refund purchase'}
             onPress={() => changePurchase(billing.lapsePurchase)}
@@ -43,7 +43,7 @@ export function StoreControls({ billing, entitlement }) {
               onPress={() => changePurchase(billing.renewSubscription)}
             />
           )}
-        </ButtonRow>
+        </PanelRow>
       )}
     </PanelSection>
   );

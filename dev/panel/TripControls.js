@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { ButtonRow } from './ButtonRow.js';
 import { ConnectionChoice } from './ConnectionChoice.js';
 import { HikerControls } from './HikerControls.js';
 import { MovementChoice } from './MovementChoice.js';
 import { PanelButton } from './PanelButton.js';
+import { PanelRow } from './PanelRow.js';
 import { PanelSection } from './PanelSection.js';
 import { PanelText } from './PanelText.js';
 import { showToast } from './toast.js';
@@ -29,12 +29,12 @@ export function TripControls({ session }) {
           On the sample trip, Off route raises an alert within a minute. Stopped and No GPS take
           five minutes.
         </PanelText>
-        <ButtonRow>
+        <PanelRow>
           <PanelButton label="Add a hiker" onPress={session.scenarios.addHiker} />
           {!currentTripId && (
             <PanelButton label="Get invited to a trip" onPress={createInvitation} />
           )}
-        </ButtonRow>
+        </PanelRow>
       </PanelSection>
       {hikers.map((hiker) => (
         <HikerControls key={hiker.memberId} hiker={hiker} onLeft={session.hikers.removeHiker} />

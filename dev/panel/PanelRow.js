@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../global/theme.js';
 
-export function ButtonRow(viewProps) {
+export function PanelRow(viewProps) {
   return <View style={styles.row} {...viewProps} />;
 }
 
