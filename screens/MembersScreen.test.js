@@ -37,6 +37,12 @@ test('shows an open alert in place of "Sharing"', async () => {
   expect(screen.queryByText('Sharing')).toBeNull();
 });
 
+test('says how a teammate without a position starts sharing', async () => {
+  await renderMembers({ isStarted: true });
+
+  expect(screen.getByText(/no position yet to open Trailkin/)).toBeOnTheScreen();
+});
+
 test('keeps a member who left in the list', async () => {
   const { ben, tripId } = await renderMembers();
 

@@ -16,12 +16,12 @@ export function MemberListNotice({ trip, statuses, style }) {
     );
   }
 
-  if (!statuses.some(({ isSelf, contact }) => !isSelf && contact?.isSharing === false)) return null;
+  if (!statuses.some(({ isSelf, contact }) => !isSelf && contact?.hasNoPosition)) return null;
 
   return (
     <Notice
       tone="neutral"
-      message="A teammate with no update may have no signal, or may not have opened Trailkin since the trip started."
+      message="Ask teammates with no position yet to open Trailkin, which starts their sharing."
       style={style}
     />
   );

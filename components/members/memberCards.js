@@ -1,4 +1,4 @@
-import orderBy from 'lodash/orderBy.js';
+import sortBy from 'lodash/sortBy.js';
 
 import { formatDateTime, formatPercent } from '../../shared/domain/format.js';
 import { isPastTrip } from '../../shared/domain/trip.js';
@@ -15,6 +15,13 @@ function getBadge({ alerts, contact, isReady, readinessRatio }) {
   if (readinessRatio === null) return { label: 'Not checked', tone: 'neutral' };
   if (isReady) return { label: 'Ready', tone: 'success' };
   return { label: `${formatPercent(readinessRatio)} ready`, tone: 'warning' };
+}
+
+function sortByUrgency(statuses) {
+  return sortBy(statuses, [
+    (status) => TONES_BY_URGENCY.indexOf(getBadge(status).tone),
+    (status) => status.alerts.length === 0,
+  ]);
 }
 
 function getStatusCard(status) {
@@ -41,7 +48,7 @@ function getFormerMemberCard(member) {
 export function getMemberCards(trip, statuses) {
   const currentCards = isPastTrip(trip)
     ? statuses.map(({ member }) => ({ member }))
-    : orderBy(statuses.map(getStatusCard), ({ badge }) => TONES_BY_URGENCY.indexOf(badge.tone));
+    : sortByUrgency(statuses).map(getStatusCard);
   const formerMembers = trip.members.filter((member) => member.leftAt !== null);
   return [...currentCards, ...formerMembers.map(getFormerMemberCard)];
 }

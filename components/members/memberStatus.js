@@ -20,7 +20,7 @@ function getContact(position, { isSelf, isBlocked, isOffline, now }) {
   // A fresh own position proves nothing while this phone cannot record or send the next one.
   if (isSelf && isBlocked) return { isSharing: false, text: 'Location is off' };
   if (isSelf && isOffline) return { isSharing: false, text: 'No connection' };
-  if (!position) return { isSharing: false, text: 'No position yet' };
+  if (!position) return { isSharing: false, hasNoPosition: true, text: 'No position yet' };
   return {
     isSharing: !isStale(position, now),
     text: `Last position ${formatAge(now - position.recordedAt)} ago`,
