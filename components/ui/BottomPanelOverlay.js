@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +13,8 @@ import { useIsWide } from './useIsWide.js';
 export function BottomPanelOverlay({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const scrollViewRef = useRef(null);
+  const bottomPadding = { paddingBottom: Math.max(insets.bottom, spacing.lg) };
 
   return (
     <KeyboardAvoidingView
@@ -25,18 +28,18 @@ export function BottomPanelOverlay({ title, onClose, footer, children }) {
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        style={[
-          styles.panel,
-          isWide && styles.widePanel,
-          { paddingRight: insets.right, paddingBottom: Math.max(insets.bottom, spacing.lg) },
-        ]}
-      >
+      <View style={[styles.panel, isWide && styles.widePanel, { paddingRight: insets.right }]}>
         <ModalHeader title={title} onClose={onClose} />
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scrollViewRef}
+          persistentScrollbar
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
+          keyboardShouldPersistTaps="handled"
+        >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
       </View>
     </KeyboardAvoidingView>
   );

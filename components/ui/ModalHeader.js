@@ -22,5 +22,5 @@ export function ModalHeader({ title, onClose }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
-  title: { flex: 1, minWidth: 0, marginLeft: spacing.md },
+  title: { flex: 1, minWidth: 0, marginVertical: spacing.sm, marginLeft: spacing.md },
 });
