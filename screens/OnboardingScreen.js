@@ -22,7 +22,7 @@ export function OnboardingScreen({ navigation }) {
         headerContent={<WelcomeHeader />}
         footer={
           <>
-            <FieldError message={form.submitError && getUserMessage(form.submitError)} />
+            <FieldError message={getUserMessage(form.submitError)} />
             <Button label="Continue" isLoading={form.isPending} onPress={form.submitForm} />
           </>
         }

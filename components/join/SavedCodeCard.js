@@ -17,7 +17,7 @@ export function SavedCodeCard({ joinCode, onJoined }) {
   return (
     <Card isPadded>
       <Text variant="label">You have not joined {joinCode} yet</Text>
-      <FieldError message={error && getUserMessage(error)} />
+      <FieldError message={getUserMessage(error)} />
       <ButtonRow>
         <Button label="Forget code" variant="secondary" onPress={removal.run} />
         <Button label="Join now" isLoading={join.isPending} onPress={join.run} />

@@ -37,7 +37,7 @@ export function useJoinForm({ initialCode, onJoined }) {
 
   return {
     code,
-    error: inputError ?? (join.error && getUserMessage(join.error)),
+    error: inputError ?? getUserMessage(join.error),
     isPending: join.isPending,
     isSavedForRetry: join.error !== null && code === savedJoinCode,
     changeText: (text) => replaceCode(applyCodeInput(code, text)),

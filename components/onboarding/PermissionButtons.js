@@ -16,7 +16,7 @@ export function PermissionButtons() {
 
   return (
     <>
-      <FieldError message={completion.error && getUserMessage(completion.error)} />
+      <FieldError message={getUserMessage(completion.error)} />
       <ButtonRow>
         {canDecline && (
           <Button

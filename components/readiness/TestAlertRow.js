@@ -23,7 +23,7 @@ export function TestAlertRow() {
       aria-live="polite"
       icon="bell-ring-outline"
       title="Test alert"
-      subtitle={test.error ? getUserMessage(test.error) : hint}
+      subtitle={getUserMessage(test.error) ?? hint}
       trailing={<Icon name="play-circle-outline" size={24} color="action" />}
       hasChevron={false}
       onPress={test.run}

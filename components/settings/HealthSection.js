@@ -36,7 +36,7 @@ export function HealthSection() {
           }
         />
       </Card>
-      <FieldError message={update.error && getUserMessage(update.error)} />
+      <FieldError message={getUserMessage(update.error)} />
     </Section>
   );
 }

@@ -18,7 +18,7 @@ export function UnitsSection() {
   return (
     <Section title="Units">
       <SegmentedControl label="Units" options={OPTIONS} value={units} onChange={update.run} />
-      <FieldError message={update.error && getUserMessage(update.error)} />
+      <FieldError message={getUserMessage(update.error)} />
     </Section>
   );
 }

@@ -29,7 +29,7 @@ export function TripFooter({ trip }) {
 
   return (
     <>
-      <FieldError message={selection.error && getUserMessage(selection.error)} />
+      <FieldError message={getUserMessage(selection.error)} />
       <ButtonRow>
         {trip.isOrganizer && <EndTripButton trip={trip} />}
         {isCurrent ? (

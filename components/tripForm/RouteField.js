@@ -70,7 +70,7 @@ export function RouteField({ route, savedSummary, gpxImport, onChange }) {
           onPress={() => setIsDrawing(true)}
         />
       </ButtonRow>
-      <FieldError message={gpxImport.error && getUserMessage(gpxImport.error)} />
+      <FieldError message={getUserMessage(gpxImport.error)} />
       <RouteDrawingModal
         isVisible={isDrawing}
         route={route}

@@ -53,7 +53,7 @@ export function TripChoicePanel() {
           />
         ))}
       </Card>
-      <FieldError message={selection.error && getUserMessage(selection.error)} />
+      <FieldError message={getUserMessage(selection.error)} />
     </BottomPanelOverlay>
   );
 }

@@ -24,7 +24,7 @@ export function useConfirmedAction(action) {
     panelProps: {
       isVisible,
       isPending,
-      error: error && getUserMessage(error),
+      error: getUserMessage(error),
       onConfirm: confirmAction,
       onCancel: () => setIsVisible(false),
     },

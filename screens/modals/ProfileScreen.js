@@ -18,7 +18,7 @@ export function ProfileScreen({ navigation }) {
       onClose={navigation.goBack}
       footer={
         <>
-          <FieldError message={form.submitError && getUserMessage(form.submitError)} />
+          <FieldError message={getUserMessage(form.submitError)} />
           <Button label="Save" isLoading={form.isPending} onPress={form.submitForm} />
         </>
       }

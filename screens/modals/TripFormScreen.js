@@ -33,7 +33,7 @@ export function TripFormScreen({ navigation, route }) {
       onClose={navigation.goBack}
       footer={
         <>
-          <FieldError message={form.submitError && getUserMessage(form.submitError)} />
+          <FieldError message={getUserMessage(form.submitError)} />
           <Button
             label={trip ? 'Save changes' : 'Create trip'}
             isLoading={form.isPending}
