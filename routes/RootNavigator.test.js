@@ -140,6 +140,26 @@ describe('a tapped notification', () => {
     expect(screen.getByText('Call 1414')).toBeOnTheScreen();
   });
 
+  test('opens the draft from the reminder at its planned start', async () => {
+    const { phones, tripId } = await createGroup({ isStarted: false });
+    await renderApp(phones[0]);
+    await phones[0].notifications.showScheduled(`start:${tripId}`);
+
+    await tapNewestNotification(phones[0]);
+
+    expect(screen.getByRole('button', { name: 'Start trip' })).toBeOnTheScreen();
+  });
+
+  test('opens the device checks from "Tracking has stopped"', async () => {
+    const [ana] = (await createGroup()).phones;
+    await renderApp(ana);
+    await ana.notifications.showScheduled('tracking-stopped');
+
+    await tapNewestNotification(ana);
+
+    expect(screen.getByRole('button', { name: /Battery settings/ })).toBeOnTheScreen();
+  });
+
   test('opens the trip that it reports on, also when it launches the app', async () => {
     const { phones, tripId } = await createGroup();
     await runInAct(() => phones[0].services.organizer.endTrip(tripId));

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createGroup } from '../../tests/support/createGroup.js';
 import { createSinglePhone } from '../../tests/support/createSinglePhone.js';
@@ -37,6 +38,15 @@ test.each([
   await submitCode(code);
 
   expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+test('announces an error to screen readers', async () => {
+  await renderJoin();
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await submitCode('ZZZZZZ');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Code not found');
 });
 
 describe('input', () => {

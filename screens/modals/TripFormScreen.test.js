@@ -167,7 +167,7 @@ describe('closing', () => {
     expect(screen.getByLabelText('Trip name')).toHaveDisplayValue('Faulhorn');
   });
 
-  test('saves nothing after "Discard"', async () => {
+  test('returns to the empty Trips list after "Discard"', async () => {
     await renderNewTrip();
     fillField('Trip name', 'Faulhorn');
 
