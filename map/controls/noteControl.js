@@ -1,3 +1,5 @@
+import * as L from 'leaflet';
+
 import {
   getCoverageZoom,
   getVectorSchema,
@@ -5,6 +7,7 @@ import {
 } from '../../shared/domain/mapPackage.js';
 import { getTileAt } from '../../shared/domain/tileGrid.js';
 import { addOverlay, createElement } from '../elements.js';
+import { toLatLngBounds } from '../latLng.js';
 import { getDisplayZoomRange } from '../tiles/displayZoomRange.js';
 import { isBaseTerrainVisible } from '../zoomLevels.js';
 
@@ -23,7 +26,32 @@ function hasTerrain(mapPackage) {
   return hasHikingDetail(mapPackage) && !isOverlay;
 }
 
-/** Credits the data at the center of the view, and says so when it has no terrain or water. */
+function getVisiblePackages({ packages, zoom }) {
+  return packages.filter((mapPackage) => {
+    const { minZoom, maxZoom } = getDisplayZoomRange(mapPackage);
+    return Math.round(zoom) >= minZoom && Math.round(zoom) <= maxZoom;
+  });
+}
+
+/** Beyond a package's edge the ground is blank, which must not pass for open, dry land. */
+function isPartlyCovered(viewBounds, packages) {
+  const packageBounds = packages
+    .filter(hasTerrain)
+    .map(({ outerBounds }) => L.latLngBounds(toLatLngBounds(outerBounds)));
+  return (
+    packageBounds.some((bounds) => bounds.overlaps(viewBounds)) &&
+    !packageBounds.some((bounds) => bounds.contains(viewBounds))
+  );
+}
+
+function getNoteText({ zoom, isPartial }) {
+  if (isPartial) return 'Terrain and water partly missing';
+  return isBaseTerrainVisible(zoom)
+    ? 'Terrain and most water not shown'
+    : 'Terrain and water not shown';
+}
+
+/** Credits the data at the center of the view, and says so when the view lacks terrain and water. */
 export function createNoteControl(leafletMap, { readTile }) {
   const note = addOverlay(leafletMap, createElement('div', 'terrain-note'));
   const credit = addOverlay(leafletMap, createElement('div', 'map-credit', BASE_MAP_CREDIT));
@@ -31,12 +59,8 @@ export function createNoteControl(leafletMap, { readTile }) {
   note.style.visibility = 'hidden';
   let renderCount = 0;
 
-  async function findPackagesAtCenter({ packages, zoom }) {
+  async function findPackagesAtCenter(visiblePackages) {
     const center = leafletMap.getCenter();
-    const visiblePackages = packages.filter((mapPackage) => {
-      const { minZoom, maxZoom } = getDisplayZoomRange(mapPackage);
-      return Math.round(zoom) >= minZoom && Math.round(zoom) <= maxZoom;
-    });
     const results = await Promise.allSettled(
       visiblePackages.map((mapPackage) => {
         const tile = getTileAt({ lat: center.lat, lon: center.lng }, getCoverageZoom(mapPackage));
@@ -49,19 +73,20 @@ export function createNoteControl(leafletMap, { readTile }) {
   return {
     inputs: ['viewBounds', 'packages'],
     async render(state) {
-      note.textContent = isBaseTerrainVisible(state.zoom)
-        ? 'Terrain and most water not shown'
-        : 'Terrain and water not shown';
+      const packages = getVisiblePackages(state);
+      const isPartial = isPartlyCovered(leafletMap.wrapLatLngBounds(state.viewBounds), packages);
+      note.textContent = getNoteText({ zoom: state.zoom, isPartial });
+
       const renderNumber = ++renderCount;
-      const packagesAtCenter = await findPackagesAtCenter(state);
+      const packagesAtCenter = await findPackagesAtCenter(packages);
       if (renderNumber !== renderCount) return;
 
       const credits = packagesAtCenter.map(
         ({ attribution, name }) => getPlainText(attribution) || name,
       );
       credit.textContent = [...new Set(credits)].join(' · ') || BASE_MAP_CREDIT;
-      const isNoteVisible = state.zoom >= MIN_NOTE_ZOOM && !packagesAtCenter.some(hasTerrain);
-      note.style.visibility = isNoteVisible ? 'visible' : 'hidden';
+      const isCovered = !isPartial && packagesAtCenter.some(hasTerrain);
+      note.style.visibility = isCovered || state.zoom < MIN_NOTE_ZOOM ? 'hidden' : 'visible';
     },
   };
 }

@@ -87,3 +87,18 @@
   text-overflow: ellipsis;
   white-space: nowrap;
 }
+
+/* In a map this low, a column of buttons would run into the north mark. */
+@container (max-height: 195px) {
+  .map-buttons {
+    display: flex;
+  }
+
+  .zoom-buttons {
+    display: none;
+  }
+
+  .map-credit {
+    max-width: calc(100% - 156px);
+  }
+}

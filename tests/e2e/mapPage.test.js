@@ -90,14 +90,14 @@ test('keeps a member in view until the user moves the map', async () => {
 });
 
 test('does not move a map that the user has panned', async () => {
-  const members = [createMember('Ana'), createMember('Ben', createPosition({ eastM: 800 }))];
+  const members = [createMember('Ana'), createMember('Ben', createPosition({ eastM: 400 }))];
   const map = await openMapPage({ members });
   await map.dragPointer({ x: 200, y: 60 }, { x: 240, y: 90 });
   const boxAfterPan = await map.getButton('Ana').boundingBox();
 
   await map.updateMap({
     members: [createMember('Ana'), createMember('Ben', createPosition({ eastM: 5000 }))],
-    route: createRoute([{ eastM: 0 }, { eastM: 9000 }]),
+    route: createRoute([{ eastM: -9000 }, { eastM: 9000 }]),
   });
 
   expect(await map.getButton('Ana').boundingBox()).toEqual(boxAfterPan);
@@ -129,6 +129,15 @@ test('says at hiking zoom that terrain and water are not shown', async () => {
   const { page } = await openMapPage({ members: [createMember('Ana')] });
 
   await expect(page.getByText('Terrain and water not shown')).toBeVisible();
+});
+
+test('says that terrain is partly missing when a package ends inside the view', async () => {
+  const outerBounds = [ORIGIN.lon - 1, ORIGIN.lat - 1, ORIGIN.lon + 0.005, ORIGIN.lat + 1];
+  const packages = [{ id: 'alps', format: 'png', minZoom: 12, maxZoom: 14, outerBounds }];
+
+  const { page } = await openMapPage({ packages, members: [createMember('Ana')] });
+
+  await expect(page.getByText('Terrain and water partly missing')).toBeVisible();
 });
 
 test('draws a replayed track up to timeMs, without its gap', async () => {
