@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
+    columnGap: spacing.sm,
     marginHorizontal: -spacing.lg,
   },
   footer: {

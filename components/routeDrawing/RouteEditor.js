@@ -49,7 +49,7 @@ export function RouteEditor({ initialPoints, onDone, onClose }) {
   function requestClose() {
     // Android's back button also arrives here while the discard panel is open.
     if (openDialog) setOpenDialog(null);
-    else if (drawing.canUndo) setOpenDialog('discard');
+    else if (drawing.isDirty) setOpenDialog('discard');
     else onClose();
   }
 

@@ -1,8 +1,12 @@
+import isEqual from 'lodash/isEqual.js';
+import times from 'lodash/times.js';
 import { useState } from 'react';
 
-/** The waypoints of a route being drawn. Every addition and move can be undone. */
+/** The waypoints of a route being drawn. Every move and waypoint, initial ones too, can be undone. */
 export function useDrawnPoints(initialPoints) {
-  const [versions, setVersions] = useState([initialPoints]);
+  const [versions, setVersions] = useState(() =>
+    times(initialPoints.length + 1, (pointCount) => initialPoints.slice(0, pointCount)),
+  );
 
   function addVersion(getNextPoints) {
     setVersions((current) => [...current, getNextPoints(current.at(-1))]);
@@ -10,6 +14,7 @@ export function useDrawnPoints(initialPoints) {
 
   return {
     points: versions.at(-1),
+    isDirty: !isEqual(versions.at(-1), initialPoints),
     canUndo: versions.length > 1,
     addPoint: (point) => addVersion((points) => [...points, point]),
     movePoint: (movedIndex, movedPoint) =>
