@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createGroup } from '../tests/support/createGroup.js';
 import { createRoute, ORIGIN } from '../tests/support/geoFixtures.js';
 import { createMbtiles, getTilesAround, PNG_BYTES } from '../tests/support/mapFixtures.js';
-import { renderApp } from '../tests/support/renderApp.js';
+import { navigateTo, renderApp } from '../tests/support/renderApp.js';
 import { fillField, pressButton, runInAct } from '../tests/support/screenActions.js';
 import { unlockPlus } from '../tests/support/unlockPlus.js';
 
@@ -52,6 +52,19 @@ test('clears the error of a rejected file after a successful import', async () =
   await importFile(ALPS_FILE);
 
   expect(errorNotice).not.toBeOnTheScreen();
+});
+
+test('does not show an error again after the user has left the screen', async () => {
+  const { importFile } = await renderPaidScreen();
+  await importFile({ name: 'photo.png', bytes: PNG_BYTES });
+  await pressButton('Back');
+  await waitFor(() =>
+    expect(screen.queryByText('Import file', { includeHiddenElements: true })).toBeNull(),
+  );
+
+  await navigateTo('OfflineMaps');
+
+  expect(screen.queryByText('Not a compatible map package')).toBeNull();
 });
 
 test('deletes a package after a confirmation', async () => {
