@@ -68,6 +68,7 @@ export function createFaultyBackend(backend) {
     ...backend,
     store,
     ping: wrapRead('ping'),
+    fetchTripEdits: wrapRead('fetchTripEdits'),
     fetchNewestPositions: wrapRead('fetchNewestPositions'),
     fetchPositionPage: wrapRead('fetchPositionPage'),
     fetchEntitlement: wrapRead('fetchEntitlement'),

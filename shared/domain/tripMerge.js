@@ -1,4 +1,5 @@
 // Each function returns the changes that a received document makes to the local trip.
+import keyBy from 'lodash/keyBy.js';
 import pick from 'lodash/pick.js';
 import unionBy from 'lodash/unionBy.js';
 
@@ -84,6 +85,18 @@ export function mergeMembers(trip, rawDocuments, now) {
     listedIds.includes(member.memberId) ? member : { ...member, leftAt: member.leftAt ?? now },
   );
   return { members: unionBy(receivedMembers, knownMembers, 'memberId') };
+}
+
+/** Takes only the fields that have a revision, so `rawDocuments` may be older than the trip. */
+export function mergeMemberEdits(trip, rawDocuments) {
+  const documentsByMemberId = keyBy(parseDocuments(memberSchema, rawDocuments), 'memberId');
+  const members = trip.members.map((member) => {
+    const document = documentsByMemberId[member.memberId];
+    return document?.revision > member.revision
+      ? { ...member, ...getMemberEdit(document) }
+      : member;
+  });
+  return { members };
 }
 
 export function mergeReadiness(trip, documents) {

@@ -21,6 +21,21 @@ export function createReads({ firestore, session, readSnapshot }) {
     return readSnapshot(snapshot);
   }
 
+  /** `route` is null unless it is newer than `routeRevision`. */
+  async function fetchTripEdits(tripId, { routeRevision }) {
+    const trip = doc(firestore, 'trips', tripId);
+    const [tripSnapshot, memberSnapshots, [routeSnapshot]] = await Promise.all([
+      session.sendRequest(() => getDoc(trip)),
+      fetchSnapshots(collection(trip, 'members')),
+      fetchSnapshots(query(collection(trip, 'routes'), where('revision', '>', routeRevision))),
+    ]);
+    return {
+      trip: readSnapshot(tripSnapshot),
+      members: memberSnapshots.map(readSnapshot),
+      route: routeSnapshot ? readSnapshot(routeSnapshot) : null,
+    };
+  }
+
   async function fetchNewestPositions(tripId, { memberIds, notAfter }) {
     const queries = memberIds.map((memberId) =>
       query(
@@ -59,6 +74,7 @@ export function createReads({ firestore, session, readSnapshot }) {
   return {
     fetchEntitlement: () => fetchOwnDocument('entitlements'),
     fetchOwnMember: (tripId) => fetchOwnDocument(`trips/${tripId}/members`),
+    fetchTripEdits,
     fetchNewestPositions,
     fetchPositionPage,
     fetchShareLinks,

@@ -5,6 +5,7 @@ import times from 'lodash/times.js';
 import { DAY_MS, HOUR_MS } from '../../functions/contract/time.js';
 import { rewindCursor } from '../../shared/domain/positionCursor.js';
 import { createClientTrip } from '../support/createBackendClient.js';
+import { ROUTE_DOCUMENT } from '../support/serverDocuments.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { describeBothServers } from './support/describeBothServers.js';
 
@@ -38,6 +39,20 @@ describeBothServers((createBackend) => {
     await teammate.commitWrites(...writes);
     return writes;
   }
+
+  test.each([
+    [0, expect.objectContaining({ revision: 1 })],
+    [1, null],
+  ])(
+    'fetches the trip, its members and only a route above revision %d',
+    async (routeRevision, route) => {
+      await organizer.commitWrites({ kind: 'route', tripId, data: ROUTE_DOCUMENT });
+
+      const edits = await teammate.backend.fetchTripEdits(tripId, { routeRevision });
+
+      expect(edits).toMatchObject({ trip: { state: 'active' }, members: { length: 2 }, route });
+    },
+  );
 
   test('pages through a batch that shares one receivedAt without a gap or a repeat', async () => {
     const batches = await Promise.all(times(6, () => commitPositionBatch(90)));

@@ -126,6 +126,15 @@ export function createMemoryBackend({ clock, database, functions }) {
       );
       publishServerTime();
     },
+    async fetchTripEdits(tripId, { routeRevision }) {
+      if (!canRead(tripId)) throw createDenial();
+      const { trip, members, route } = database.getRecord(tripId);
+      return {
+        trip,
+        members: [...members.values()],
+        route: route?.revision > routeRevision ? route : null,
+      };
+    },
     async fetchNewestPositions(tripId, { memberIds, notAfter }) {
       const positions = readPositions(tripId).filter(({ recordedAt }) => recordedAt <= notAfter);
       const positionsByMemberId = groupBy(positions, 'memberId');

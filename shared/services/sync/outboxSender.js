@@ -28,6 +28,7 @@ export function createOutboxSender({
   clock,
 }) {
   let newestSentSequence = 0;
+  let flushStartedAt = null;
 
   function requestRows(rows) {
     const [{ kind, data }] = rows;
@@ -50,9 +51,12 @@ export function createOutboxSender({
     const isLinkWorking = error instanceof RefusedError || (await connection.pingServer());
     if (!isLinkWorking) throw error;
     if (rows.length > 1) {
-      for (const half of chunk(rows, Math.ceil(rows.length / 2))) await sendRows(half);
+      for (const half of chunk(rows, Math.ceil(rows.length / 2))) {
+        await sendUrgentRows();
+        await sendRows(half);
+      }
     } else if (row.sequence !== undefined) {
-      await outbox.postponeRow(row);
+      await outbox.postponeRow(row, trips.getTrip(row.tripId));
     }
   }
 
@@ -76,21 +80,35 @@ export function createOutboxSender({
       .map((trip) => trip.id);
   }
 
-  async function selectNextRows(database, { startedAt }) {
-    const skippedSequences = outbox.listSkippedSequences(startedAt);
-    const dueQuery = { dueAt: startedAt, now: clock.now(), skippedSequences };
-    const changes = await listDueRows(database, {
-      ...dueQuery,
-      priority: PRIORITIES.change,
-      limit: 1,
-    });
-    if (changes.length > 0) return changes;
+  // A row postponed during a flush waits for the next, so slow failures cannot starve other rows.
+  function readDueRows(query) {
+    return storage.read((database) =>
+      listDueRows(database, {
+        ...query,
+        dueAt: flushStartedAt,
+        now: clock.now(),
+        skippedSequences: outbox.listSkippedSequences(flushStartedAt),
+      }),
+    );
+  }
 
-    const query = { ...dueQuery, priority: PRIORITIES.position, heldTripIds: getHeldTripIds() };
-    const [newest] = await listDueRows(database, { ...query, limit: 1, isNewestFirst: true });
-    if (!newest) return [];
-    if (newest.sequence > newestSentSequence) return [newest];
-    return listDueRows(database, { ...query, limit: MAX_BATCH_SIZE });
+  function readDuePositionRows(query) {
+    return readDueRows({ ...query, priority: PRIORITIES.position, heldTripIds: getHeldTripIds() });
+  }
+
+  /** The oldest trip or member change, else the newest position if it has not been tried yet. */
+  async function findUrgentRow() {
+    const [change] = await readDueRows({ priority: PRIORITIES.change, limit: 1 });
+    if (change) return change;
+    const [newest] = await readDuePositionRows({ limit: 1, isNewestFirst: true });
+    return newest?.sequence > newestSentSequence ? newest : null;
+  }
+
+  async function sendUrgentRows() {
+    for (let row = await findUrgentRow(); row; row = await findUrgentRow()) {
+      await sendRows([row]);
+      if (row.kind === 'position') newestSentSequence = row.sequence;
+    }
   }
 
   /** `deleteObsoleteRows` applies the same bounds to the rows in SQLite. */
@@ -108,16 +126,12 @@ export function createOutboxSender({
     for (const rows of chunk(positionRows.reverse(), MAX_BATCH_SIZE)) await sendRows(rows);
   }
 
-  // A row postponed during a flush waits for the next, so slow failures cannot starve other rows.
   async function sendStoredRows() {
-    const startedAt = clock.now();
     for (;;) {
-      const rows = await storage.read((database) => selectNextRows(database, { startedAt }));
-      if (rows.length === 0) return;
-      await sendRows(rows);
-      if (rows[0].kind === 'position') {
-        newestSentSequence = Math.max(newestSentSequence, rows.at(-1).sequence);
-      }
+      await sendUrgentRows();
+      const backlogRows = await readDuePositionRows({ limit: MAX_BATCH_SIZE });
+      if (backlogRows.length === 0) return;
+      await sendRows(backlogRows);
     }
   }
 
@@ -125,6 +139,7 @@ export function createOutboxSender({
     await outbox.refreshPendingCount();
     if (outbox.store.getState().pendingCount === 0) return;
     if (!(await connection.checkOnline(EVERY_TICK_MS))) return;
+    flushStartedAt = clock.now();
     await sendMemoryRows();
     await sendStoredRows();
   });

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { MAX_DATE_MS, MINUTE_MS } from '../../../functions/contract/time.js';
 import {
   countOutboxRows,
+  deleteObsoleteRows,
   deleteOutboxRows,
   postponeOutboxRow,
   saveOutboxRows,
@@ -81,12 +82,17 @@ export function createOutboxService({ storage, clock }) {
     await refreshPendingCount();
   }
 
-  function postponeRow({ sequence, failureCount }) {
+  /** A row that was queued just as `trip` ended is deleted instead, since no retry can succeed. */
+  async function postponeRow({ sequence, failureCount }, trip) {
     const failedAt = clock.now();
     const retryAt = failedAt + getBackoffDelayMs(failureCount + 1, MAX_ROW_DELAY_MS);
-    return storage
-      .write((database) => postponeOutboxRow(database, { sequence, failedAt, retryAt }))
+    await storage
+      .write(async (database) => {
+        await postponeOutboxRow(database, { sequence, failedAt, retryAt });
+        if (trip) await deleteObsoleteRows(database, trip);
+      })
       .catch(() => unsavedRetryAtBySequence.set(sequence, retryAt));
+    await refreshPendingCount();
   }
 
   function clearMemory() {

@@ -7,7 +7,7 @@ import { getCurrentMembers } from '../../domain/trip.js';
  * live snapshots. `caughtUp` resolves once the feed is live, closed or failed.
  */
 export function openPositionFeed({ trip, onSnapshot, onError }, dependencies) {
-  const { backend, connection, storage, positionIntake, clock } = dependencies;
+  const { backend, connection, storage, tripIntake, positionIntake, clock } = dependencies;
   const tripId = trip.id;
   let isClosed = false;
   let unsubscribe = null;
@@ -21,11 +21,25 @@ export function openPositionFeed({ trip, onSnapshot, onError }, dependencies) {
     });
   }
 
+  /**
+   * Positions must be judged by the current route, thresholds and breaks, and the listeners can
+   * reconnect later than a read returns. If this read fails, they still deliver the edits.
+   */
+  function refreshTrip() {
+    return backend.fetchTripEdits(tripId, trip).then(
+      (edits) => tripIntake.receiveFetchedEdits(tripId, edits),
+      () => {},
+    );
+  }
+
   async function catchUp() {
     const memberIds = getCurrentMembers(trip).map((member) => member.memberId);
-    const newestPositions = await connection.request(() =>
-      backend.fetchNewestPositions(tripId, { memberIds, notAfter: clock.now() }),
-    );
+    const [newestPositions] = await Promise.all([
+      connection.request(() =>
+        backend.fetchNewestPositions(tripId, { memberIds, notAfter: clock.now() }),
+      ),
+      refreshTrip(),
+    ]);
     await receivePositions({ positions: newestPositions });
 
     const storedCursor = await storage.read((database) => readPositionCursor(database, tripId));

@@ -35,15 +35,19 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
 
   function createPositions(documents, { tripId, path }) {
     const now = clock.now();
-    return documents
-      .map(({ receivedAt = now, ...document }) => ({
-        ...document,
-        tripId,
-        path,
-        // A sender's wrong clock must neither freeze their marker nor hide lost contact.
-        recordedAt: Math.min(document.recordedAt, receivedAt, now),
-      }))
-      .sort((first, second) => first.recordedAt - second.recordedAt);
+    return (
+      documents
+        .map(({ receivedAt = now, ...document }) => ({
+          ...document,
+          tripId,
+          path,
+          // A sender's wrong clock must neither freeze their marker nor hide lost contact.
+          recordedAt: Math.min(document.recordedAt, receivedAt, now),
+        }))
+        // A teammate goes on sending until they learn that an offline organizer has ended the trip.
+        .filter(({ recordedAt }) => recordedAt <= (trips.getTrip(tripId)?.endedAt ?? Infinity))
+        .sort((first, second) => first.recordedAt - second.recordedAt)
+    );
   }
 
   function isNewestOfMember({ memberId, recordedAt }) {

@@ -1,15 +1,17 @@
 import { createFakeNetwork } from '../../../dev/standIns/network.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
-import { createGroup } from '../../../tests/support/createGroup.js';
+import { createGroup, createTripSettings } from '../../../tests/support/createGroup.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
+import { createRoute } from '../../../tests/support/geoFixtures.js';
 import { UnavailableError } from '../../domain/errors.js';
 
-let ana, ben, clock, simulate;
+let ana, ben, clock, tripId, simulate;
 
 beforeEach(async () => {
   ({
     phones: [ana, ben],
     clock,
+    tripId,
     simulate,
   } = await createGroup({ getPhoneOptions: () => ({ network: createFakeNetwork() }) }));
 });
@@ -92,4 +94,50 @@ test('an own position recorded with the clock a day ahead takes the time of its 
   await cleo.setIsOnline(true);
 
   expect(cleo.getNewestPosition(cleo).recordedAt).toBe(group.clock.now());
+});
+
+describe('when positions are fetched before the listeners have reconnected', () => {
+  beforeEach(async () => {
+    jest.spyOn(ben.backend, 'reconnect').mockResolvedValue();
+    ben.backend.killStream();
+    await ben.setIsOnline(false);
+  });
+
+  async function reconnectBen() {
+    await ben.setIsOnline(true);
+    await ben.services.retryNow();
+    await flushPromises();
+  }
+
+  test('a teammate on a route that was changed meanwhile is not off route', async () => {
+    const route = createRoute([{ northM: 400 }, { northM: 400, eastM: 5000 }]);
+    await ana.services.organizer.editTrip(tripId, { settings: createTripSettings(), route });
+    await simulate(2 * MINUTE_MS, { walking: [ana], northM: 400 });
+
+    await reconnectBen();
+
+    expect(await ben.listStoredPositions()).toHaveLength(4);
+    expect(ben.getAlerts()).toEqual([]);
+  });
+
+  test('a teammate on a break that began meanwhile makes no sound', async () => {
+    await ana.services.breaks.startBreak(clock.now() + 60 * MINUTE_MS);
+    await simulate(25 * MINUTE_MS, { standing: [ana], walking: [ben] });
+
+    await reconnectBen();
+
+    expect(ben.getOpenAlerts()).toMatchObject([{ type: 'no_movement' }]);
+    expect(ben.getSoundedTitles()).toEqual(['You have no connection']);
+  });
+});
+
+test('positions that a teammate sent after an offline end are not stored', async () => {
+  await ana.setIsOnline(false);
+  await ana.services.organizer.endTrip(tripId);
+  await simulate(5 * MINUTE_MS, { walking: [ben] });
+
+  await ana.setIsOnline(true);
+  await simulate(MINUTE_MS);
+
+  expect(await ana.listStoredPositions()).toEqual([]);
 });

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { createFakeNetwork } from '../../../dev/standIns/network.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
 import { createGroup } from '../../../tests/support/createGroup.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
+import { createPositionDocument } from '../../../tests/support/serverDocuments.js';
+import { createPositionRow } from '../../data/outboxRows.js';
 import { UnavailableError } from '../../domain/errors.js';
 
 const TIMEOUT_ERROR = new UnavailableError('The request timed out');
@@ -78,6 +82,37 @@ test('a batch that is too large for a slow link is split until it passes', async
   await clock.advance(10 * SECOND_MS);
 
   expect(server.listPositions(tripId)).toHaveLength(20);
+});
+
+test('a new position goes ahead of the halves of a split batch', async () => {
+  await ana.setIsOnline(false);
+  await simulate(10 * MINUTE_MS, { walking: [ana] });
+  const { commitWrites } = ana.backend;
+  const commitSpy = jest.spyOn(ana.backend, 'commitWrites').mockImplementationOnce(commitWrites);
+  const timeOutBatch = stallNextRequest(ana, 'commitWrites');
+  await ana.setIsOnline(true);
+  await ana.services.retryNow();
+  await flushPromises();
+  clock.setTime(clock.now() + 30 * SECOND_MS);
+  ana.reportFix({ eastM: 1000 });
+  await flushPromises();
+
+  timeOutBatch();
+  await flushPromises();
+
+  expect(commitSpy.mock.calls.map(([writes]) => writes.length)).toEqual([1, 19, 1, 10, 9]);
+});
+
+test('a refused position that was queued just after the end is dropped', async () => {
+  await ana.services.organizer.endTrip(tripId);
+  await flushPromises();
+  const position = createPositionDocument({ memberId: ben.memberId, recordedAt: clock.now() + 1 });
+  const row = createPositionRow({ ...position, tripId, id: randomUUID() });
+
+  await ben.services.outbox.enqueue({ rows: [row], saveRecords: () => {} });
+  await flushPromises();
+
+  expect(ben.services.outbox.store.getState().pendingCount).toBe(0);
 });
 
 test('a failed write changes the status to offline', async () => {

@@ -8,6 +8,7 @@ import { saveRouteDocument } from '../../data/routeRepository.js';
 import { parseDocuments } from '../../domain/documents.js';
 import {
   hasValidTimes,
+  mergeMemberEdits,
   mergeMembers,
   mergeReadiness,
   mergeTripDocument,
@@ -46,6 +47,12 @@ export function createTripIntake({ trips, clock }) {
     return trips.updateTrip(tripId, (trip) => mergeMembers(trip, rawDocuments, clock.now()));
   }
 
+  async function receiveFetchedEdits(tripId, edits) {
+    await receiveTripEdit(tripId, edits.trip);
+    await trips.updateTrip(tripId, (trip) => mergeMemberEdits(trip, edits.members));
+    if (edits.route) await receiveRoute(tripId, edits.route);
+  }
+
   async function receiveOwnMember(tripId, document) {
     const isDeleted = document === null;
     if (!isDeleted && document.leftAt === null) return;
@@ -67,6 +74,7 @@ export function createTripIntake({ trips, clock }) {
     receiveTripEdit,
     receiveRoute,
     receiveMembers,
+    receiveFetchedEdits,
     receiveOwnMember,
     receiveReadiness,
   };
