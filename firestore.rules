@@ -178,7 +178,9 @@ service cloud.firestore {
 
       match /readiness/{uid} {
         function isValidReadiness(data) {
-          return data.keys().hasOnly(['memberId', 'items', 'isMapRequired', 'checkedAt', 'revision'])
+          return data.keys().hasOnly([
+              'memberId', 'items', 'isMapRequired', 'isForegroundOnly', 'checkedAt', 'revision'
+            ])
             && data.items.size() == 6
             && data.items.location_perm is bool
             && data.items.notif_perm is bool
@@ -187,6 +189,7 @@ service cloud.firestore {
             && data.items.map_offline is bool
             && data.items.emergency_note is bool
             && data.isMapRequired is bool
+            && data.isForegroundOnly is bool
             && isTime(data.checkedAt)
             && hasCurrentRevision(data);
         }

@@ -19,6 +19,16 @@ test('shows the organizer what a teammate still needs', async () => {
   expect(screen.getByText('Needs notifications, battery')).toBeOnTheScreen();
 });
 
+test('does not call a teammate without background location ready', async () => {
+  const { ben } = await renderMembers();
+
+  ben.location.setStatus({ backgroundPermission: 'denied' });
+  await runInAct(ben.services.device.refreshStatus);
+
+  expect(screen.getByText('Needs background location')).toBeOnTheScreen();
+  expect(screen.getAllByText('Ready')).toHaveLength(1);
+});
+
 test('lists a member who is not ready first', async () => {
   const { ben } = await renderMembers();
 

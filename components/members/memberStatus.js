@@ -32,14 +32,14 @@ export function getMemberStatuses({ trip, newestByMemberId, openAlerts, ownMembe
   return getCurrentMembers(trip).map((member) => {
     const isSelf = member.memberId === ownMemberId;
     const readiness = trip.readinessByMemberId[member.memberId];
-    const readinessRatio = readiness ? getReadinessRatio(readiness) : null;
+    const missingKeys = readiness ? getMissingReadinessKeys(readiness) : [];
     return {
       member,
       isSelf,
-      readinessRatio,
-      isReady: readinessRatio === 1,
+      readinessRatio: readiness ? getReadinessRatio(readiness) : null,
+      isReady: readiness !== undefined && missingKeys.length === 0,
       checkedAt: readiness?.checkedAt,
-      missingKeys: readiness ? getMissingReadinessKeys(readiness) : [],
+      missingKeys,
       alerts: openAlerts.filter((alert) => alert.memberId === member.memberId),
       contact:
         newestByMemberId && getContact(newestByMemberId[member.memberId], { isSelf, ...phone }),

@@ -4,18 +4,14 @@ import { spacing } from '../../global/theme.js';
 import { formatPercent } from '../../shared/domain/format.js';
 import { getMissingReadinessKeys, getReadinessRatio } from '../../shared/domain/readiness.js';
 import { formatReadinessKeys } from '../members/memberStatus.js';
-import { useIsForegroundOnly } from '../status/useIsForegroundOnly.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { Text } from '../ui/Text.js';
 import { useOwnReadiness } from './useOwnReadiness.js';
 
 export function ReadinessSummary({ trip }) {
   const readiness = useOwnReadiness(trip);
-  const isForegroundOnly = useIsForegroundOnly();
   const ratio = readiness ? getReadinessRatio(readiness) : 0;
   const missingKeys = readiness ? getMissingReadinessKeys(readiness) : [];
-  // Background location is not a readiness item, but 100% must not hide that it is off.
-  if (isForegroundOnly) missingKeys.unshift('background_location');
 
   return (
     <View style={styles.summary}>

@@ -1,6 +1,5 @@
 import { useServices } from '../../global/servicesContext.js';
 import { useMemberStatuses } from '../members/useMemberStatuses.js';
-import { useIsForegroundOnly } from '../status/useIsForegroundOnly.js';
 import { useIsOffline } from '../status/useIsOffline.js';
 import { useConfirmedAction } from '../trips/useConfirmedAction.js';
 import { Button } from '../ui/Button.js';
@@ -14,7 +13,6 @@ export function StartTripButton({ trip, onStarted }) {
     trip,
     statuses: useMemberStatuses(trip),
     isOffline: useIsOffline(),
-    isForegroundOnly: useIsForegroundOnly(),
     now: clock.now(),
   });
   const start = useConfirmedAction(async () => {

@@ -42,7 +42,7 @@ describe('starting', () => {
 
     await pressButton('Start trip');
 
-    expect(screen.getByText('Your background location is off')).toBeOnTheScreen();
+    expect(screen.getByText('Check background location: You')).toBeOnTheScreen();
   });
 
   test('starts a trip without a route after the warning', async () => {

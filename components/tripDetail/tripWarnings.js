@@ -41,7 +41,7 @@ function getReadinessWarning(trip, statuses) {
   };
 }
 
-export function getStartWarnings({ trip, statuses, isOffline, isForegroundOnly, now }) {
+export function getStartWarnings({ trip, statuses, isOffline, now }) {
   return [
     trip.plannedStart - now > EARLY_START_MS && {
       title: `Planned for ${formatDateTime(trip.plannedStart)}`,
@@ -54,10 +54,6 @@ export function getStartWarnings({ trip, statuses, isOffline, isForegroundOnly, 
     statuses.length === 1 && {
       title: 'Nobody else has joined',
       message: 'Until someone does, no one receives your alerts or your SOS.',
-    },
-    isForegroundOnly && {
-      title: 'Your background location is off',
-      message: 'Your position and your alerts stop when this phone is locked.',
     },
     !trip.routeSummary && { title: 'There is no route', message: 'Off-route alerts need one.' },
     !trip.emergencyNote && { title: 'There is no emergency note' },

@@ -137,6 +137,7 @@ export const readinessSchema = v.object({
   items: v.object(v.entriesFromList(READINESS_KEYS, v.boolean())),
   /** Whether `map_offline` counts toward this member's percentage. */
   isMapRequired: v.boolean(),
+  isForegroundOnly: v.boolean(),
   checkedAt: timeSchema,
   revision: countSchema,
 });

@@ -11,6 +11,11 @@ export function isBatteryReady({ level, isCharging }) {
   return isCharging || level >= READY_BATTERY_LEVEL;
 }
 
+/** Whether positions and alerts stop when the phone is locked. */
+export function isForegroundOnly({ permission, backgroundPermission }) {
+  return permission === 'granted' && backgroundPermission !== 'granted';
+}
+
 export function getReadinessItems({ trip, device, isRouteCovered }) {
   const { location, notificationPermission, battery } = device;
   return {
@@ -28,11 +33,17 @@ function getRequiredKeys({ isMapRequired }) {
   return READINESS_KEYS.filter((key) => key !== 'map_offline' || isMapRequired);
 }
 
-export function getMissingReadinessKeys(readiness) {
+function getMissingItemKeys(readiness) {
   return getRequiredKeys(readiness).filter((key) => !readiness.items[key]);
+}
+
+/** Background location is outside the percentage, but a member without it is not ready. */
+export function getMissingReadinessKeys(readiness) {
+  const itemKeys = getMissingItemKeys(readiness);
+  return readiness.isForegroundOnly ? ['background_location', ...itemKeys] : itemKeys;
 }
 
 export function getReadinessRatio(readiness) {
   const requiredCount = getRequiredKeys(readiness).length;
-  return (requiredCount - getMissingReadinessKeys(readiness).length) / requiredCount;
+  return (requiredCount - getMissingItemKeys(readiness).length) / requiredCount;
 }

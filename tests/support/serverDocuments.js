@@ -22,7 +22,14 @@ export const ROUTE_DOCUMENT = {
 
 export function createReadinessDocument(overrides) {
   const items = Object.fromEntries(READINESS_KEYS.map((key) => [key, true]));
-  return { items, isMapRequired: false, checkedAt: 1000, revision: 1, ...overrides };
+  return {
+    items,
+    isMapRequired: false,
+    isForegroundOnly: false,
+    checkedAt: 1000,
+    revision: 1,
+    ...overrides,
+  };
 }
 
 export function createPositionDocument(overrides) {

@@ -1,7 +1,7 @@
-import isEqual from 'lodash/isEqual.js';
+import isMatch from 'lodash/isMatch.js';
 
 import { createOutboxRow } from '../../data/outboxRows.js';
-import { getReadinessItems } from '../../domain/readiness.js';
+import { getReadinessItems, isForegroundOnly } from '../../domain/readiness.js';
 import { findMember } from '../../domain/trip.js';
 import { mergeReadiness } from '../../domain/tripMerge.js';
 import { coalesceTask } from '../tasks.js';
@@ -19,21 +19,21 @@ export function createReadinessService({
     const memberId = settings.getMemberId();
     const previous = trip.readinessByMemberId[memberId];
     const { joinedAt } = findMember(trip, memberId);
-    const isMapRequired = entitlement.store.getState().isPaid;
     // Coverage is computed after start-up. Until then the last result stands.
     const wasRouteCovered = trip.routeSummary !== null && previous?.items.map_offline === true;
     const isRouteCovered =
       mapPackages.store.getState().isCoveredByTripId[trip.id] ?? wasRouteCovered;
-    const items = getReadinessItems({ trip, device: device.store.getState(), isRouteCovered });
+    const deviceState = device.store.getState();
+    const checks = {
+      items: getReadinessItems({ trip, device: deviceState, isRouteCovered }),
+      isMapRequired: entitlement.store.getState().isPaid,
+      isForegroundOnly: isForegroundOnly(deviceState.location),
+    };
     // Leaving drops an unsent document, so one from before a rejoin may not be on the server.
-    const isCurrent =
-      previous?.checkedAt >= joinedAt &&
-      previous.isMapRequired === isMapRequired &&
-      isEqual(previous.items, items);
-    if (isCurrent) return {};
+    if (previous?.checkedAt >= joinedAt && isMatch(previous, checks)) return {};
     const revision = (previous?.revision ?? 0) + 1;
     const checkedAt = Math.max(clock.now(), joinedAt);
-    return mergeReadiness(trip, [{ memberId, items, isMapRequired, checkedAt, revision }]);
+    return mergeReadiness(trip, [{ memberId, ...checks, checkedAt, revision }]);
   }
 
   function createRows(trip) {
