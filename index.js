@@ -12,10 +12,10 @@ import { unavailableBilling } from './shared/device/unavailableBilling.js';
 import { createAuthPersistence } from './shared/firebase/createAuthPersistence.js';
 import { createFirebaseBackend } from './shared/firebase/createFirebaseBackend.js';
 import { createServerClock } from './shared/firebase/createServerClock.js';
-import { LONG_TIMEOUT_MS } from './shared/firebase/requests.js';
+import { LONG_TIMEOUT_MS, SHORT_TIMEOUT_MS } from './shared/firebase/requests.js';
 import { createServices } from './shared/services/createServices.js';
 
-guardFetch({ timeoutMs: LONG_TIMEOUT_MS });
+guardFetch({ shortTimeoutMs: SHORT_TIMEOUT_MS, longTimeoutMs: LONG_TIMEOUT_MS });
 
 const backend = createFirebaseBackend({
   config: readFirebaseConfig(),

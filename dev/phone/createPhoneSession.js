@@ -8,7 +8,7 @@ import { createDeviceAdapters } from '../../shared/device/createDeviceAdapters.j
 import { deviceActions } from '../../shared/device/deviceActions.js';
 import { guardFetch } from '../../shared/device/guardFetch.js';
 import { createAuthPersistence } from '../../shared/firebase/createAuthPersistence.js';
-import { LONG_TIMEOUT_MS } from '../../shared/firebase/requests.js';
+import { LONG_TIMEOUT_MS, SHORT_TIMEOUT_MS } from '../../shared/firebase/requests.js';
 import { createDevSession } from '../createDevSession.js';
 
 const SENSOR_SETTING_KEY = 'trailkin.dev.hasRealSensors';
@@ -16,7 +16,7 @@ const SENSOR_ADAPTER_NAMES = ['battery', 'health', 'location', 'network', 'watch
 
 /** The session of a development build: the real adapters, unless the panel replaced the sensors. */
 export function createPhoneSession() {
-  guardFetch({ timeoutMs: LONG_TIMEOUT_MS });
+  guardFetch({ shortTimeoutMs: SHORT_TIMEOUT_MS, longTimeoutMs: LONG_TIMEOUT_MS });
   const realAdapters = createDeviceAdapters();
   const hasRealSensors = storage.getItemSync(SENSOR_SETTING_KEY) !== 'false';
   const session = createDevSession({
