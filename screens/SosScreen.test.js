@@ -149,7 +149,9 @@ describe('the own SOS', () => {
       tripId,
       clock,
     } = await createGroup();
-    await ben.services.alertActions.raiseSos();
+    const sosId = await ben.services.alertActions.raiseSos();
+    await flushPromises();
+    await ana.services.alertActions.acknowledgeAlert(sosId);
     await renderApp(ben, { routeName: 'Sos' });
     await runInAct(() => ana.services.organizer.endTrip(tripId));
     await act(() => clock.advance(MINUTE_MS));

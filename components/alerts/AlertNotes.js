@@ -1,3 +1,4 @@
+import { useServiceState } from '../../global/servicesContext.js';
 import { useNow } from '../../global/useNow.js';
 import {
   getAcknowledgementText,
@@ -11,7 +12,6 @@ import { formatAge, formatPercent } from '../../shared/domain/format.js';
 import { isLowBattery } from '../../shared/domain/readiness.js';
 import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { findMember } from '../../shared/domain/trip.js';
-import { useNewestPosition } from '../team/useNewestPosition.js';
 import { useOwnMemberId } from '../team/useOwnMemberId.js';
 import { useIsCurrentTrip } from '../trips/useIsCurrentTrip.js';
 import { useOpenAlerts } from '../trips/useOpenAlerts.js';
@@ -33,14 +33,14 @@ export function AlertNotes({ alert, trip }) {
   const ownMemberId = useOwnMemberId();
   const isCurrentTrip = useIsCurrentTrip(trip.id);
   const alerts = useOpenAlerts(trip.id);
-  const position = useNewestPosition(alert.memberId);
   const now = useNow();
 
   const member = findMember(trip, alert.memberId);
-  const breakEndsAt =
-    alert.type === 'no_movement' && isOpenAlert(alert)
-      ? getBreakEndsAt({ trip, member, position, alerts, now })
-      : null;
+  const breakEndsAt = useServiceState('positions', ({ newestByMemberId }) => {
+    if (alert.type !== 'no_movement' || !isOpenAlert(alert)) return null;
+    const position = newestByMemberId[alert.memberId];
+    return getBreakEndsAt({ trip, member, position, newestByMemberId, alerts, now });
+  });
   const isOwn = alert.memberId === ownMemberId;
   const responseText =
     isOwn && isOpenSos(alert)

@@ -18,6 +18,7 @@ const RECOVERY_TEXTS = {
 };
 const RESOLUTION_TEXTS = {
   cancelled: 'Cancelled',
+  disproved: 'No longer met the alert rule',
   member_left: 'Left the trip',
   trip_ended: 'Trip ended',
   unmonitored: 'This phone stopped checking',

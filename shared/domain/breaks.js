@@ -1,9 +1,29 @@
 import { getDistanceM } from './geo.js';
-import { isStale, STALE_AFTER_MS } from './trip.js';
+import { getCurrentMembers, isStale, STALE_AFTER_MS } from './trip.js';
 
 const GROUP_BREAK_RADIUS_M = 100;
+// About five minutes of walking, so that the last members to pack up do not count as left behind.
+const DEPARTED_DISTANCE_M = 300;
 
-function isCoveredByGroupBreak({ trip, member, position, alerts, now }) {
+function isAtGroupBreak({ groupBreak }, position) {
+  return groupBreak !== null && getDistanceM(groupBreak, position) <= GROUP_BREAK_RADIUS_M;
+}
+
+/** Whether `member` is still at the group break after most of the others have walked on. */
+export function isLeftBehind({ trip, member, position, newestByMemberId }) {
+  if (!isAtGroupBreak(trip, position)) return false;
+  const others = getCurrentMembers(trip).filter(({ memberId }) => memberId !== member.memberId);
+  const departedMembers = others.filter(({ memberId }) => {
+    const newest = newestByMemberId[memberId];
+    return (
+      newest?.recordedAt > trip.groupBreak.startedAt &&
+      getDistanceM(trip.groupBreak, newest) > DEPARTED_DISTANCE_M + newest.accuracyM
+    );
+  });
+  return departedMembers.length > others.length / 2;
+}
+
+function isCoveredByGroupBreak({ trip, member, position, newestByMemberId, alerts, now }) {
   const { groupBreak } = trip;
   if (!groupBreak || !position || isStale(position, now)) return false;
   const hasUnrelatedAlert = alerts.some(
@@ -13,12 +33,23 @@ function isCoveredByGroupBreak({ trip, member, position, alerts, now }) {
       alert.state !== 'resolved' &&
       (alert.type !== 'no_movement' || alert.raisedAt <= groupBreak.startedAt),
   );
-  return !hasUnrelatedAlert && getDistanceM(groupBreak, position) <= GROUP_BREAK_RADIUS_M;
+  return (
+    !hasUnrelatedAlert &&
+    isAtGroupBreak(trip, position) &&
+    !isLeftBehind({ trip, member, position, newestByMemberId })
+  );
 }
 
 /** The end of the own or group break that `member` is on at `now`, or null. */
-export function getBreakEndsAt({ trip, member, position, alerts, now }) {
-  const isCovered = isCoveredByGroupBreak({ trip, member, position, alerts, now });
+export function getBreakEndsAt({ trip, member, position, newestByMemberId, alerts, now }) {
+  const isCovered = isCoveredByGroupBreak({
+    trip,
+    member,
+    position,
+    newestByMemberId,
+    alerts,
+    now,
+  });
   const endsAt = Math.max(member.breakEndsAt ?? 0, isCovered ? trip.groupBreak.endsAt : 0);
   return endsAt > now ? endsAt : null;
 }

@@ -45,7 +45,7 @@ export function getTeam({ trip, openAlerts, newestByMemberId, tracksByMemberId, 
     const position = newestByMemberId[memberId] ?? null;
     const { isMoving = null, progress = null } = tracksByMemberId[memberId] ?? {};
     const alerts = alertsByMemberId[memberId] ?? [];
-    const breakEndsAt = getBreakEndsAt({ trip, member, position, alerts, now });
+    const breakEndsAt = getBreakEndsAt({ trip, member, position, newestByMemberId, alerts, now });
     const isOnBreak = breakEndsAt !== null;
     const isFresh = position !== null && !isStale(position, now);
     const status = getMemberStatus({ position, isFresh, isMoving, alerts, isOnBreak });

@@ -130,7 +130,15 @@ export function createServices({
   });
 
   // What a member does
-  const organizer = createOrganizerService({ trips, settings, alerts, connection, clock, random });
+  const organizer = createOrganizerService({
+    trips,
+    settings,
+    alerts,
+    alertEvents,
+    connection,
+    clock,
+    random,
+  });
   const membership = createMembershipService({
     trips,
     tripIntake,

@@ -26,5 +26,8 @@ export function reconcileEpisodes({ alerts, episodes, createAlert, now }) {
     changedAlerts.push(isOpenAlert(episode) ? alert : resolveAlert(alert, episode.resolvedAt));
   }
   const disprovedAlerts = [...unmatchedAlerts].filter(isOpenAlert);
-  return [...changedAlerts, ...disprovedAlerts.map((alert) => resolveAlert(alert, now))];
+  return [
+    ...changedAlerts,
+    ...disprovedAlerts.map((alert) => resolveAlert(alert, now, 'disproved')),
+  ];
 }

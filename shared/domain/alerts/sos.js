@@ -5,16 +5,19 @@ import { isAcknowledgementOf } from './acknowledgements.js';
 import { resolveAlert } from './alertRecord.js';
 
 /**
- * The end of a trip resolves an SOS that was acknowledged or last delivered before it. One that is
- * undelivered, or still being repeated, may be unknown to whoever ended the trip, so it stays open.
+ * The end of a trip resolves only an SOS that the organizer knew of, since an offline organizer can
+ * end it unaware. Their own SOS also has to be acknowledged or last delivered before the end.
  */
 function isResolvedByTripEnd({ alert, arrivedAt, events, trip }) {
   if (trip.state !== 'ended') return false;
-  const hasSenderLeft = Boolean(findMember(trip, alert.memberId)?.leftAt);
-  const wasSeen = events.some(
+  if (findMember(trip, alert.memberId)?.leftAt) return true;
+  const acknowledgements = events.filter(
     (event) => isAcknowledgementOf(event, alert) && event.createdAt <= trip.endedAt,
   );
-  return hasSenderLeft || wasSeen || (arrivedAt !== null && arrivedAt <= trip.endedAt);
+  if (alert.memberId !== trip.organizerId) {
+    return acknowledgements.some(({ memberId }) => memberId === trip.organizerId);
+  }
+  return acknowledgements.length > 0 || (arrivedAt !== null && arrivedAt <= trip.endedAt);
 }
 
 function createSosAlert(event, events, trip) {

@@ -49,19 +49,10 @@ export function createAlertActionService({
 
   async function acknowledgeAlert(alertId) {
     const alert = alerts.findOpenAlert({ id: alertId });
-    const ownMemberId = settings.getMemberId();
-    if (!alert || alert.acknowledgements.some(({ memberId }) => memberId === ownMemberId)) return;
-    const isSos = alert.type === 'sos';
-    if (isSos && alert.memberId === ownMemberId) {
+    if (alert?.type === 'sos' && alert.memberId === settings.getMemberId()) {
       throw new UserError('Only a teammate can acknowledge your SOS.');
     }
-    await alertEvents.addOwnEvent(alert.tripId, {
-      kind: 'acknowledgement',
-      alertType: alert.type,
-      alertMemberId: alert.memberId,
-      alertRaisedAt: alert.raisedAt,
-      sosId: isSos ? alert.id : null,
-    });
+    if (alert) await alertEvents.addAcknowledgement(alert);
   }
 
   /** An SOS goes out again at every tick, even once the server has it, until someone has seen it. */

@@ -135,3 +135,26 @@ test('SOS without a trip is refused with the reason', async () => {
 
   await expect(ben.services.alertActions.raiseSos()).rejects.toThrow('You are not on a trip');
 });
+
+test('an SOS stays open when an offline organizer ends the trip unaware of it', async () => {
+  await ana.setIsOnline(false);
+  const sosId = await ben.services.alertActions.raiseSos();
+  await flushPromises();
+  await ben.setIsOnline(false);
+  await advanceClock(MINUTE_MS);
+  await ana.services.organizer.endTrip(tripId);
+
+  await ana.setIsOnline(true);
+
+  expect(ana.getOpenAlerts()).toMatchObject([{ id: sosId }]);
+});
+
+test('ending the trip resolves an unacknowledged SOS that the organizer has received', async () => {
+  await ben.services.alertActions.raiseSos();
+  await flushPromises();
+
+  await ana.services.organizer.endTrip(tripId);
+  await flushPromises();
+
+  expect(ben.getAlerts()).toMatchObject([{ resolution: 'trip_ended' }]);
+});

@@ -57,6 +57,19 @@ export function createAlertEventService({ storage, outbox, trips, settings, cloc
     return id;
   }
 
+  /** Does nothing if this member has already acknowledged `alert`. */
+  async function addAcknowledgement(alert) {
+    const ownMemberId = settings.getMemberId();
+    if (alert.acknowledgements.some(({ memberId }) => memberId === ownMemberId)) return;
+    await addOwnEvent(alert.tripId, {
+      kind: 'acknowledgement',
+      alertType: alert.type,
+      alertMemberId: alert.memberId,
+      alertRaisedAt: alert.raisedAt,
+      sosId: alert.type === 'sos' ? alert.id : null,
+    });
+  }
+
   /** The first copy of an event stands. A later one only tells of another delivery. */
   function mergeReceivedEvent(tripId, { receivedAt = null, ...document }) {
     const arrivedAt = Math.min(receivedAt ?? Infinity, clock.now());
@@ -94,6 +107,7 @@ export function createAlertEventService({ storage, outbox, trips, settings, cloc
     findEvent,
     loadEvents,
     addOwnEvent,
+    addAcknowledgement,
     receiveEvents,
     markSent,
     eraseData: () => store.setState({ eventsByTripId: {} }),

@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '../../../functions/contract/time.js';
 import {
   deleteAlertNotification,
   listAlertNotifications,
@@ -13,39 +12,35 @@ import {
 import { getSosStatusText } from '../../domain/alerts/alertText.js';
 import { getNotificationMode } from '../../domain/alerts/notificationPolicy.js';
 import { coalesceTask, runIsolated } from '../tasks.js';
-
-const QUIET_PERIOD_MS = 5 * MINUTE_MS;
+import { createOnlineTimeCounter } from './onlineTimeCounter.js';
+import { createSoundLimiter } from './soundLimiter.js';
 
 /** Keeps the phone's notifications in step with the open alerts. */
 export function createAlertNotifier(dependencies) {
   const { notifications, storage, alerts, trips, tracks, positions, settings, connection, clock } =
     dependencies;
   const recordsByAlertId = new Map();
-  const resolvedAtByNotificationId = new Map();
-  let breakEndSoundedAt = -Infinity;
-  let onlineSince = null;
+  const soundLimiter = createSoundLimiter({ alerts });
+  const onlineTime = createOnlineTimeCounter({ connection, clock });
+  let startReceivedAt = -Infinity;
+
+  function recordTripStart({ tripsById, currentTripId }, previousState) {
+    const wasDraft = previousState.tripsById[currentTripId]?.state === 'draft';
+    if (wasDraft && tripsById[currentTripId].state === 'active') startReceivedAt = clock.now();
+  }
 
   function hasGroupedAlert() {
     return [...recordsByAlertId.values()].some((record) => record.mode === 'grouped');
   }
 
-  function shouldSound(alert, { isOwn, mode, previousMode, now }) {
-    if (alert.type === 'sos') return !isOwn;
-    if (mode === 'muted' || alert.state === 'acknowledged') return false;
-    // A group that overstays its break sounds once, not once for each member.
-    if (previousMode === 'muted') return now - breakEndSoundedAt > QUIET_PERIOD_MS;
-    const lastResolvedAt = resolvedAtByNotificationId.get(getNotificationId(alert)) ?? -Infinity;
-    return now - lastResolvedAt > QUIET_PERIOD_MS;
-  }
-
   async function showAlert(alert, context) {
-    const isSilent = !shouldSound(alert, context);
+    const isSilent = !soundLimiter.shouldSound(alert, context);
     const ownPosition = positions.getNewestPosition(settings.getMemberId());
     const { units } = settings.store.getState();
     await notifications.show(
       createAlertNotification(alert, { ...context, isSilent, ownPosition, units }),
     );
-    if (!isSilent && context.previousMode === 'muted') breakEndSoundedAt = context.now;
+    if (!isSilent) soundLimiter.recordSound(alert, context);
   }
 
   async function notifyAlert(alert, openAlerts) {
@@ -60,7 +55,10 @@ export function createAlertNotifier(dependencies) {
       openAlerts,
       isOwn,
       previousMode: previous.mode,
-      onlineSince,
+      newestByMemberId: positions.store.getState().newestByMemberId,
+      isOnline: connection.isOnline(),
+      onlineMs: onlineTime.getOnlineMs(alert.id),
+      startReceivedAt,
       now,
     };
     const mode = getNotificationMode(alert, context);
@@ -79,9 +77,9 @@ export function createAlertNotifier(dependencies) {
   }
 
   async function withdrawNotification({ alertId, notificationId, mode, ownSosStatus }) {
-    const alert = alerts.store.getState().alerts.find(({ id }) => id === alertId);
+    const alert = alerts.findAlert(alertId);
     recordsByAlertId.delete(alertId);
-    if (mode === 'announced') resolvedAtByNotificationId.set(notificationId, clock.now());
+    if (mode === 'announced') soundLimiter.recordWithdrawal({ notificationId, alertId });
     if (alert?.resolution === 'cancelled' && ownSosStatus === null) {
       await notifications.show(createSosCancelledNotification(alert, trips.getTrip(alert.tripId)));
     } else {
@@ -99,8 +97,8 @@ export function createAlertNotifier(dependencies) {
 
   const updateNotifications = coalesceTask(() => {
     const wasGroupShown = hasGroupedAlert();
-    onlineSince = connection.isOnline() ? (onlineSince ?? clock.now()) : null;
     const { openAlerts } = alerts.store.getState();
+    onlineTime.updateCounts(openAlerts);
     const openIds = new Set(openAlerts.map((alert) => alert.id));
     const obsoleteRecords = [...recordsByAlertId.values()].filter(
       ({ alertId }) => !openIds.has(alertId),
@@ -121,8 +119,12 @@ export function createAlertNotifier(dependencies) {
 
   return {
     updateNotifications,
-    isAnnounced: (alertId) => recordsByAlertId.get(alertId)?.mode === 'announced',
+    isAnnounced: (alertId) =>
+      ['announced', 'escalated'].includes(recordsByAlertId.get(alertId)?.mode),
     load,
-    subscribe: () => [alerts, connection].map(({ store }) => store.subscribe(updateNotifications)),
+    subscribe: () => [
+      trips.store.subscribe(recordTripStart),
+      ...[alerts, connection].map(({ store }) => store.subscribe(updateNotifications)),
+    ],
   };
 }

@@ -131,3 +131,60 @@ test('a cancelled SOS is replaced by a notification that says so', async () => {
 
   expect(ana.notifications.getVisible()).toMatchObject([{ title: 'Ben cancelled their SOS' }]);
 });
+
+test('a second stop sounds although the same backlog resolves the first', async () => {
+  await simulate(25 * MINUTE_MS, { walking: [ana, chloe], standing: [ben] });
+  await ben.setIsOnline(false);
+  await simulate(10 * MINUTE_MS, { walking: [ana, ben, chloe] });
+  await simulate(25 * MINUTE_MS, { walking: [ana, chloe], standing: [ben] });
+  ana.notifications.history.splice(0);
+
+  await ben.setIsOnline(true);
+
+  expect(ana.getSoundedTitles()).toEqual(['Ben is not moving']);
+});
+
+test('a missing member is announced although the link drops every 4 minutes', async () => {
+  await ana.setIsOnline(false);
+  await simulate(16 * MINUTE_MS, { walking: [ana, chloe] });
+  await ana.setIsOnline(true);
+  await simulate(4 * MINUTE_MS, { walking: [ana, chloe] });
+
+  await ana.setIsOnline(false);
+  await ana.setIsOnline(true);
+  await simulate(4 * MINUTE_MS, { walking: [ana, chloe] });
+
+  expect(ana.getSoundedTitles()).toEqual(['You have no connection', 'Lost contact with Ben']);
+});
+
+test('a start that arrives 20 minutes late sounds no lost contact', async () => {
+  const group = await createGroup({ names: ['Dev', 'Eli', 'Fay'], isStarted: false });
+  const [dev, eli] = group.phones;
+  await dev.setIsOnline(false);
+  await dev.services.organizer.startTrip(group.tripId);
+  await group.simulate(20 * MINUTE_MS, { walking: group.phones });
+
+  await dev.setIsOnline(true);
+  await group.simulate(6 * MINUTE_MS, { walking: group.phones });
+
+  expect(eli.getSoundedTitles()).toEqual([]);
+});
+
+describe('two teammates who lose contact', () => {
+  test('at the same time sound once', async () => {
+    await simulate(16 * MINUTE_MS, { walking: [ana] });
+
+    expect(ana.notifications.getVisible()).toMatchObject([
+      { channel: 'alerts' },
+      { channel: 'silent' },
+    ]);
+  });
+
+  test('4 minutes apart both sound', async () => {
+    await simulate(4 * MINUTE_MS, { walking: [ana, chloe] });
+
+    await simulate(16 * MINUTE_MS, { walking: [ana] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Lost contact with Ben', 'Lost contact with Chloe']);
+  });
+});

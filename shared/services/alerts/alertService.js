@@ -86,6 +86,7 @@ export function createAlertService({ storage, trips, alertEvents, clock }) {
     store,
     listOpenAlerts: (fields = {}) =>
       store.getState().openAlerts.filter((alert) => isMatch(alert, fields)),
+    findAlert: (alertId) => store.getState().alerts.find(({ id }) => id === alertId),
     findOpenAlert: (fields) => store.getState().openAlerts.find((alert) => isMatch(alert, fields)),
     listAlerts,
     listRecords,

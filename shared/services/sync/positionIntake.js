@@ -68,6 +68,8 @@ export function createPositionIntake({ storage, outbox, trips, positions, alertM
   }
 
   async function storePositions({ tripId, documents, path, cursor, isOwn = false }) {
+    // A route or a break from the same snapshot applies to these positions.
+    await trips.waitForUpdates();
     if (documents.length === 0 || !trips.getTrip(tripId)) return;
     const validDocuments = parseDocuments(positionDocumentSchema, documents);
     const newDocuments = await dropKnownDocuments(validDocuments);

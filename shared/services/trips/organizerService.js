@@ -29,7 +29,9 @@ const NEW_ORGANIZER = {
 };
 
 /** What an organizer does to a trip. All but `removeMember` work offline. */
-export function createOrganizerService({ trips, settings, alerts, connection, clock, random }) {
+export function createOrganizerService(dependencies) {
+  const { trips, settings, alerts, alertEvents, connection, clock, random } = dependencies;
+
   /** The trip changes, outbox rows and related write that replace the route of `trip`. */
   function prepareRouteChange(trip, route) {
     if (route === undefined) return { changes: {}, rows: [] };
@@ -85,8 +87,12 @@ export function createOrganizerService({ trips, settings, alerts, connection, cl
     );
   }
 
-  function endTrip(tripId) {
-    return reviseTrip(tripId, (trip) => ({
+  /** The end resolves only an acknowledged SOS, and its confirmation has named each open one. */
+  async function endTrip(tripId) {
+    for (const sos of alerts.listOpenAlerts({ tripId, type: 'sos' })) {
+      if (sos.memberId !== settings.getMemberId()) await alertEvents.addAcknowledgement(sos);
+    }
+    await reviseTrip(tripId, (trip) => ({
       state: 'ended',
       endedAt: trip.endedAt ?? Math.max(clock.now(), trip.startedAt),
     }));

@@ -79,6 +79,7 @@ export function createTripService({ storage, outbox, settings, clock }) {
     listOpenTrips: () => listTrips().filter((trip) => !isPastTrip(trip)),
     addTrip,
     updateTrip,
+    waitForUpdates: () => runExclusive(() => {}),
     load,
     loadPastTrips,
     eraseData: () => runExclusive(() => publishTrips({})),

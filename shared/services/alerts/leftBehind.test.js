@@ -1,0 +1,50 @@
+import { MINUTE_MS } from '../../../functions/contract/time.js';
+import { createGroup } from '../../../tests/support/createGroup.js';
+
+let ana, ben, lena, phones, simulate;
+
+// Each test begins 25 minutes into a 60-minute group break, with every member's alert muted.
+beforeEach(async () => {
+  const group = await createGroup({ names: ['Ana', 'Ben', 'Lena'] });
+  ({ phones, simulate } = group);
+  [ana, ben, lena] = phones;
+  await simulate(MINUTE_MS, { walking: phones });
+  await ana.services.breaks.startGroupBreak(group.clock.now() + 60 * MINUTE_MS);
+  await simulate(25 * MINUTE_MS, { standing: phones });
+});
+
+describe('a member who stays motionless while the group walks on', () => {
+  const walkWithoutLena = () => simulate(8 * MINUTE_MS, { walking: [ana, ben], standing: [lena] });
+
+  test('sounds before the break has ended', async () => {
+    await walkWithoutLena();
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
+  });
+
+  test('sounds after the group has overstayed the break', async () => {
+    await simulate(40 * MINUTE_MS, { standing: phones });
+    ana.notifications.history.splice(0);
+
+    await walkWithoutLena();
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
+  });
+
+  test('sounds although the alert was acknowledged during the break', async () => {
+    const [alert] = ana.getOpenAlerts({ memberId: lena.memberId });
+    await ana.services.alertActions.acknowledgeAlert(alert.id);
+
+    await walkWithoutLena();
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
+  });
+});
+
+test('a 10-minute outage during the break makes no sound', async () => {
+  await ana.setIsOnline(false);
+
+  await simulate(10 * MINUTE_MS, { standing: phones });
+
+  expect(ana.getSoundedTitles()).toEqual([]);
+});

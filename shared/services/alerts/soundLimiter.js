@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '../../../functions/contract/time.js';
+import { getNotificationId } from '../../domain/alerts/alertNotification.js';
+
+const REPEAT_WINDOW_MS = 5 * MINUTE_MS;
+// Longer than the stationary cadence, which spreads the alerts of one cause over that time.
+const BURST_WINDOW_MS = 3 * MINUTE_MS;
+
+/** Names a cause that can affect many members at once, or returns null. */
+function getBurstKey(alert, { isOwn, mode, previousMode }) {
+  if (mode === 'escalated') return 'leftBehind';
+  if (previousMode === 'muted') return 'breakEnd';
+  return alert.type === 'lost_contact' && !isOwn ? 'lostContact' : null;
+}
+
+/** Silences the notification of an alert that returns at once, and all but the first of a burst. */
+export function createSoundLimiter({ alerts }) {
+  const earlierAlertIdByNotificationId = new Map();
+  const soundedAtByBurstKey = new Map();
+
+  /** The alerts' own times decide, because one backlog can hold incidents that are hours apart. */
+  function isRepeat(alert) {
+    const earlierId = earlierAlertIdByNotificationId.get(getNotificationId(alert));
+    return alert.raisedAt - alerts.findAlert(earlierId)?.resolvedAt <= REPEAT_WINDOW_MS;
+  }
+
+  function shouldSound(alert, context) {
+    const { isOwn, mode, previousMode, now } = context;
+    if (alert.type === 'sos') return !isOwn;
+    const burstSoundedAt = soundedAtByBurstKey.get(getBurstKey(alert, context)) ?? -Infinity;
+    if (mode === 'muted' || Math.abs(now - burstSoundedAt) <= BURST_WINDOW_MS) return false;
+    // An acknowledgement from during a break says nothing about a member who stays after it.
+    if (mode === 'escalated' || previousMode === 'muted') return true;
+    return alert.state !== 'acknowledged' && !isRepeat(alert);
+  }
+
+  function recordSound(alert, context) {
+    const burstKey = getBurstKey(alert, context);
+    if (burstKey) soundedAtByBurstKey.set(burstKey, context.now);
+  }
+
+  function recordWithdrawal({ notificationId, alertId }) {
+    earlierAlertIdByNotificationId.set(notificationId, alertId);
+  }
+
+  return { shouldSound, recordSound, recordWithdrawal };
+}
