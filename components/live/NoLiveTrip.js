@@ -14,25 +14,32 @@ import { Screen } from '../ui/Screen.js';
 
 function getMessage(nextTrip) {
   if (!nextTrip) return 'Create or join a trip. Your team appears here once it starts.';
+  if (nextTrip.state === 'active') {
+    return `“${nextTrip.name}” is under way. Switch to it to share your position and see the team.`;
+  }
   const advice = nextTrip.isOrganizer
     ? 'Start it when you set off.'
     : 'With no signal at the start, open it and start tracking on this phone.';
   return `“${nextTrip.name}” is planned for ${formatDateTime(nextTrip.plannedStart)}. ${advice}`;
 }
 
-/** The Live tab without a current trip. It leads to the draft whose planned start is closest. */
+/** The Live tab without a current trip. It leads to the open trip whose planned start is closest. */
 export function NoLiveTrip() {
   const navigation = useNavigation();
   const now = useNow();
   const tripsById = useServiceState('trips', (state) => state.tripsById);
 
-  const drafts = Object.values(tripsById).filter((trip) => !isPastTrip(trip));
-  const nextTrip = minBy(drafts, ({ plannedStart }) => Math.abs(plannedStart - now));
+  const openTrips = Object.values(tripsById).filter((trip) => !isPastTrip(trip));
+  const nextTrip = minBy(openTrips, ({ plannedStart }) => Math.abs(plannedStart - now));
 
   return (
     <Screen isFullWidth title="Live" subtitle="Your position is not being shared">
       <SosBanner style={styles.sosBanner} />
-      <EmptyState icon="radar" title="No trip is under way" message={getMessage(nextTrip)}>
+      <EmptyState
+        icon="radar"
+        title={nextTrip?.state === 'active' ? 'You are not on a trip' : 'No trip is under way'}
+        message={getMessage(nextTrip)}
+      >
         {nextTrip ? (
           <Button
             label="Open the trip"

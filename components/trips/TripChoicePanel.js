@@ -29,10 +29,7 @@ export function TripChoicePanel() {
   });
 
   const hasNewTrip = trips.some(
-    (trip) =>
-      trip.id !== currentTrip.id &&
-      trip.trackableSince > (currentTrip.selectedAt ?? 0) &&
-      !offeredTripIds.includes(trip.id),
+    (trip) => !trip.isDeclined && trip.id !== currentTrip.id && !offeredTripIds.includes(trip.id),
   );
   if (!hasNewTrip) return null;
 

@@ -1,4 +1,4 @@
-import orderBy from 'lodash/orderBy.js';
+import minBy from 'lodash/minBy.js';
 
 import { isTrackable, labelMembers, updateMember } from './trip.js';
 
@@ -18,8 +18,8 @@ export function createTripRecord({ id, document, memberId }) {
     hasOpenSos: false,
     /** When this member began tracking ahead of the organizer's start. */
     localStartedAt: null,
-    /** When this member chose this trip over another active one. */
-    selectedAt: null,
+    /** Whether this member chose another active trip over this one. */
+    isDeclined: false,
     trackableSince: null,
     ...CURRENT_MEMBERSHIP,
   };
@@ -44,8 +44,8 @@ export function deriveTripFields(trip, { memberId, now }) {
   };
 }
 
-/** A phone shares with one trip: the one that its member chose last, or else the first to start. */
+/** A phone shares with one trip: the first to start of those that its member has not declined. */
 export function findCurrentTrip(trips) {
-  const criteria = [(trip) => trip.selectedAt ?? 0, 'trackableSince'];
-  return orderBy(trips.filter(isTrackable), criteria, ['desc', 'asc'])[0];
+  const candidates = trips.filter((trip) => isTrackable(trip) && !trip.isDeclined);
+  return minBy(candidates, 'trackableSince');
 }

@@ -7,7 +7,7 @@ import { deleteLeaveRow } from '../../data/outboxRepository.js';
 import { createOutboxRow } from '../../data/outboxRows.js';
 import { getDocumentData } from '../../domain/documents.js';
 import { UnavailableError, UserError } from '../../domain/errors.js';
-import { findMember, isPastTrip, updateMember } from '../../domain/trip.js';
+import { findMember, isPastTrip, isTrackable, updateMember } from '../../domain/trip.js';
 import { getMemberEdit, mergeMembers, mergeTripDocument } from '../../domain/tripMerge.js';
 import { createTripRecord, CURRENT_MEMBERSHIP } from '../../domain/tripRecord.js';
 import { logError } from '../tasks.js';
@@ -90,14 +90,16 @@ export function createMembershipService({
     return trips.updateTrip(tripId, getChanges, { createRows });
   }
 
-  function selectTrip(tripId) {
-    const previousSelectedAt = trips.getCurrentTrip()?.selectedAt ?? 0;
-    const selectedAt = Math.max(clock.now(), previousSelectedAt + 1);
-    return trips.updateTrip(tripId, () => ({ selectedAt }));
+  /** The other trips stay declined after this one ends, so sharing never resumes unasked. */
+  async function selectTrip(tripId) {
+    await trips.updateTrip(tripId, () => ({ isDeclined: false }));
+    for (const trip of trips.listTrips().filter(isTrackable)) {
+      if (trip.id !== tripId) await trips.updateTrip(trip.id, () => ({ isDeclined: true }));
+    }
   }
 
   function setLocalStart(tripId, localStartedAt) {
-    return trips.updateTrip(tripId, () => ({ localStartedAt }));
+    return trips.updateTrip(tripId, () => ({ localStartedAt, isDeclined: false }));
   }
 
   return {

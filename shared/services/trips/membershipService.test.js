@@ -133,6 +133,24 @@ describe('when a second trip starts', () => {
       server.listPositions(secondTripId).length,
     ]).toEqual([0, 1]);
   });
+
+  test('the end of the chosen trip does not resume sharing with the other', async () => {
+    await ben.services.membership.selectTrip(secondTripId);
+
+    await ben.services.organizer.endTrip(secondTripId);
+    await flushPromises();
+
+    expect(ben.location.getMode()).toBe('off');
+  });
+
+  test('without a choice, the end of the first says that the second takes over', async () => {
+    await ana.services.organizer.endTrip(tripId);
+    await flushPromises();
+
+    expect(ben.notifications.history.at(-1).body).toBe(
+      'You now share your position with Lake loop.',
+    );
+  });
 });
 
 describe('tracking ahead of the organizer’s start', () => {
@@ -157,4 +175,18 @@ describe('tracking ahead of the organizer’s start', () => {
 
     expect(server.listPositions(tripId)).toHaveLength(2);
   });
+});
+
+test('a leave that commits after a rejoin notifies the member', async () => {
+  await startTrip();
+  ben.backend.setTimeoutMode('commitLate');
+  await ben.services.membership.leaveTrip(tripId);
+  await flushPromises();
+  ben.backend.setTimeoutMode(null);
+  await ben.services.membership.joinTrip(joinCode);
+
+  for (const deliverRequest of ben.backend.takeLateRequests()) await deliverRequest();
+  await flushPromises();
+
+  expect(ben.getSoundedTitles()).toEqual(['You are no longer in Lake loop']);
 });

@@ -48,3 +48,22 @@ test('the test alert says when notifications are off', async () => {
 
   await expect(ben.services.reminders.sendTestAlert()).rejects.toThrow('Notifications are off');
 });
+
+describe('leaving offline', () => {
+  beforeEach(async () => {
+    await ben.setIsOnline(false);
+    await ben.services.membership.leaveTrip(tripId);
+  });
+
+  test('schedules a reminder to open the app', () => {
+    expect(ben.notifications.getScheduled()).toMatchObject([
+      { title: 'Your team does not know that you left' },
+    ]);
+  });
+
+  test('cancels that reminder once the server knows', async () => {
+    await ben.setIsOnline(true);
+
+    expect(ben.notifications.getScheduled()).toEqual([]);
+  });
+});
