@@ -19,14 +19,29 @@ export function createFixRecorder(dependencies) {
   let latestFix = null;
   let anchor = null;
 
+  /**
+   * A fix's timestamp is in device time or, on Android, in satellite time, which needs no offset.
+   * Where the two differ much, the later reading that is not in the future is taken.
+   */
+  function toServerTime(timestamp) {
+    const offsetMs = clock.getOffsetMs();
+    if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return timestamp + offsetMs;
+    const [earlierTime, laterTime] = sortBy([timestamp, timestamp + offsetMs]);
+    return isInFuture(laterTime) ? earlierTime : laterTime;
+  }
+
   function addRecordedAt(fix) {
-    const recordedAt = Math.min(Math.round(fix.timestamp + clock.getOffsetMs()), clock.now());
+    const recordedAt = Math.min(Math.round(toServerTime(fix.timestamp)), clock.now());
     return { ...fix, recordedAt };
+  }
+
+  function isInFuture(time) {
+    return time > clock.now() + CLOCK_TOLERANCE_MS;
   }
 
   /** A time in the future was taken from a clock that has since been set back, and is ignored. */
   function ignoreFutureTime(time) {
-    return time <= clock.now() + CLOCK_TOLERANCE_MS ? time : -Infinity;
+    return isInFuture(time) ? -Infinity : time;
   }
 
   function shouldRecord(fix, trip, memberId) {

@@ -73,3 +73,15 @@ test('keeps recording after the clock is set back', async () => {
 
   expect(ana.getNewestPosition(ana).recordedAt).toBe(clock.now());
 });
+
+test.each([
+  ['device time', HOUR_MS],
+  ['satellite time', 0],
+])('dates a fix in %s correctly when the device clock is an hour ahead', async (_, leadMs) => {
+  clock.getOffsetMs = () => -HOUR_MS;
+  await clock.advance(60 * SECOND_MS);
+
+  await ana.reportFix({ timestamp: START_MS + 50 * SECOND_MS + leadMs });
+
+  expect(getUploadedTimesS()).toEqual([50]);
+});

@@ -13,8 +13,9 @@ export function createTrackingService({ location, notifications, trips, device }
   let runningMode = null;
 
   /** Postponed at each position, so it shows only if positions stop, as when the app is killed. */
-  function postponeStoppedNotification(tripId) {
-    return notifications.schedule({
+  async function postponeStoppedNotification(tripId) {
+    await notifications.cancel(STOPPED_NOTIFICATION_ID);
+    await notifications.schedule({
       id: STOPPED_NOTIFICATION_ID,
       delayMs: STALE_AFTER_MS,
       channel: 'alerts',

@@ -90,3 +90,12 @@ test('leaving cancels the scheduled "Tracking has stopped"', async () => {
 
   expect(ben.notifications.getScheduled()).toEqual([]);
 });
+
+test('a position dismisses a "Tracking has stopped" that is showing', async () => {
+  await startTrip();
+  await ben.notifications.showScheduled('tracking-stopped');
+
+  await ben.reportFix();
+
+  expect(ben.notifications.getVisible().map(({ id }) => id)).not.toContain('tracking-stopped');
+});
