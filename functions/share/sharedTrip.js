@@ -28,11 +28,11 @@ async function readPositions(query) {
   });
 }
 
-async function getNewestPosition(tripRef, memberId, now) {
+async function getNewestPosition(tripRef, memberId, maxRecordedAt) {
   const query = tripRef
     .collection('positions')
     .where('memberId', '==', memberId)
-    .where('recordedAt', '<=', now + CLOCK_TOLERANCE_MS)
+    .where('recordedAt', '<=', maxRecordedAt)
     .orderBy('recordedAt', 'desc');
   let candidates = await readPositions(query.limit(1));
   // A position from a clock that was ahead sorts before positions that were really recorded later.
@@ -47,6 +47,8 @@ async function getNewestPosition(tripRef, memberId, now) {
 export async function getSharedView(tripSnapshot, now) {
   const { docs } = await tripSnapshot.ref.collection('members').where('leftAt', '==', null).get();
   const members = docs.map((snapshot) => snapshot.data()).sort((a, b) => a.joinedAt - b.joinedAt);
+  // When a trip is ended offline, teammates keep uploading until the server learns of the end.
+  const maxRecordedAt = Math.min(now + CLOCK_TOLERANCE_MS, tripSnapshot.get('endedAt') ?? Infinity);
 
   return {
     trip: { name: tripSnapshot.get('name'), state: tripSnapshot.get('state') },
@@ -54,7 +56,7 @@ export async function getSharedView(tripSnapshot, now) {
       members.map(async ({ memberId, displayName, color }) => ({
         displayName,
         color,
-        position: await getNewestPosition(tripSnapshot.ref, memberId, now),
+        position: await getNewestPosition(tripSnapshot.ref, memberId, maxRecordedAt),
       })),
     ),
     serverTime: Date.now(),

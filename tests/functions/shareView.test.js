@@ -63,6 +63,18 @@ describe('positions', () => {
     },
   );
 
+  test('a position recorded after the end of the trip is omitted', async () => {
+    const { tripRef, teammate, link } = await setUpSharedTrip();
+    const endedAt = Date.now() - HOUR_MS;
+    await addPosition(tripRef, { memberId: teammate.memberId, recordedAt: endedAt - 1 });
+    await addPosition(tripRef, { memberId: teammate.memberId, recordedAt: endedAt + 1 });
+    await tripRef.update({ state: 'ended', endedAt });
+
+    const { members } = await fetchView(link);
+
+    expect(members[1].position.recordedAt).toBe(endedAt - 1);
+  });
+
   test('a member who left is omitted', async () => {
     const { tripId, teammate, link } = await setUpSharedTrip();
     await teammate.leaveTrip({ tripId });
