@@ -6,6 +6,8 @@ import { createSharingGroup } from '../tests/support/createSharingGroup.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton, pressByRole } from '../tests/support/screenActions.js';
 
+jest.useFakeTimers();
+
 const FIRST_LINK_URL = 'https://share.trailkin.test/token0';
 
 let clock, server, organizer, teammate, tripId, linksById;

@@ -7,6 +7,8 @@ import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton } from '../tests/support/screenActions.js';
 import { unlockPlus } from '../tests/support/unlockPlus.js';
 
+jest.useFakeTimers();
+
 /** Ana records 600 m of a 5 km route in 10.5 minutes, before any purchase. */
 async function openHistory({ isEnded = true, isPaid = true } = {}) {
   const route = { ...createRoute([{ eastM: 0 }, { eastM: 5000 }]), ascentM: 640 };

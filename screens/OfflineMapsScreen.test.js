@@ -7,6 +7,8 @@ import { navigateTo, renderApp } from '../tests/support/renderApp.js';
 import { fillField, pressButton, runInAct } from '../tests/support/screenActions.js';
 import { unlockPlus } from '../tests/support/unlockPlus.js';
 
+jest.useFakeTimers();
+
 const ALPS_FILE = {
   name: 'Alps.mbtiles',
   bytes: createMbtiles({ tiles: getTilesAround(ORIGIN, { zoom: 14 }) }),

@@ -8,6 +8,8 @@ import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton, pressByRole, runInAct } from '../tests/support/screenActions.js';
 import { unlockPlus } from '../tests/support/unlockPlus.js';
 
+jest.useFakeTimers();
+
 /** Ana and Ben walk for 10 minutes at 1 m/s. Halfway, Ben raises an SOS that Ana acknowledges. */
 async function openReplay(platformOverrides) {
   const { clock, phones, server, simulate, tripId } = await createGroup();

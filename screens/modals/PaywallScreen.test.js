@@ -7,6 +7,8 @@ import { renderApp } from '../../tests/support/renderApp.js';
 import { pressButton, pressByRole } from '../../tests/support/screenActions.js';
 import { acceptFakeReceipts } from '../../tests/support/unlockPlus.js';
 
+jest.useFakeTimers();
+
 async function createCustomer(phoneOptions) {
   const { server, phones } = await createGroup({
     names: ['Ana'],
