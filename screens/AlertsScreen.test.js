@@ -4,10 +4,8 @@ import { HOUR_MS, MINUTE_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
 import { navigateTo, renderApp } from '../tests/support/renderApp.js';
-import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 const ALERTS = { routeName: 'Alerts' };
 

@@ -5,10 +5,8 @@ import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton } from '../tests/support/screenActions.js';
-import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 const LIVE = { routeName: 'Live' };
 

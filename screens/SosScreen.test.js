@@ -5,10 +5,8 @@ import { createGroup } from '../tests/support/createGroup.js';
 import { flushPromises } from '../tests/support/flushPromises.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton, runInAct } from '../tests/support/screenActions.js';
-import { setPhoneWindow } from '../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 const ENTRY_POINTS = [
   ['Live', 'SOS'],

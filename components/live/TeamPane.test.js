@@ -8,10 +8,8 @@ import { createGroup } from '../../tests/support/createGroup.js';
 import { createRoute } from '../../tests/support/geoFixtures.js';
 import { navigateTo, renderApp } from '../../tests/support/renderApp.js';
 import { pressButton, pressByRole } from '../../tests/support/screenActions.js';
-import { setPhoneWindow } from '../../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 const LIVE = { routeName: 'Live' };
 

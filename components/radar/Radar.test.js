@@ -2,10 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createGroup } from '../../tests/support/createGroup.js';
 import { renderApp } from '../../tests/support/renderApp.js';
-import { setPhoneWindow } from '../../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 /** Gives the radar its center at (200, 200) and a radius of 174. A marker's frame is 48 wide. */
 async function renderRadar(phone, options) {

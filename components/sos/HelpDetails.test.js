@@ -3,10 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createGroup } from '../../tests/support/createGroup.js';
 import { renderApp } from '../../tests/support/renderApp.js';
 import { pressButton } from '../../tests/support/screenActions.js';
-import { setPhoneWindow } from '../../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 describe('getting help without a connection', () => {
   test('shows the coordinates and the emergency note', async () => {

@@ -4,10 +4,8 @@ import { MINUTE_MS, SECOND_MS } from '../../functions/contract/time.js';
 import { createGroup } from '../../tests/support/createGroup.js';
 import { renderApp } from '../../tests/support/renderApp.js';
 import { pressButton, runInAct } from '../../tests/support/screenActions.js';
-import { setPhoneWindow } from '../../tests/support/windowSize.js';
 
 jest.useFakeTimers();
-beforeAll(setPhoneWindow);
 
 async function acknowledgeAfter(delayMs) {
   await act(() => jest.advanceTimersByTimeAsync(delayMs));

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../functions/contract/time.js';
 import { getDistanceM } from './geo.js';
 
 export const MOVEMENT_RADIUS_M = 25;
-export const MAX_FIX_INTERVAL_MS = 5 * MINUTE_MS;
+const MAX_FIX_INTERVAL_MS = 5 * MINUTE_MS;
 const MAX_USABLE_ACCURACY_M = 200;
 
 /** Returns the fields of a position that a reducer keeps in its state. */

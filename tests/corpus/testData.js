@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-export function getTestDataPath(...pathParts) {
+function getTestDataPath(...pathParts) {
   const directory = process.env.TEST_DATA_DIRECTORY;
   if (!directory) throw new Error('TEST_DATA_DIRECTORY must name the directory of the test corpus');
   return resolve(directory, ...pathParts);

@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup.js';
 
 import { act } from '@testing-library/react-native';
-import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
+import { Dimensions, NativeModules, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -23,3 +23,6 @@ const { Buffer: NodeBuffer } = globalThis;
 delete globalThis.Buffer;
 jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = NodeBuffer;
+
+// Jest's default window is 750 dp wide, which the app lays out as a tablet.
+beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));

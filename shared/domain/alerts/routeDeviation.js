@@ -1,6 +1,6 @@
 import { getDistanceToRouteM } from '../routeIndex.js';
 
-export const MAX_DEVIATION_ACCURACY_M = 50;
+const MAX_DEVIATION_ACCURACY_M = 50;
 const REQUIRED_FIX_COUNT = 2;
 
 const INITIAL_STATE = { isAlerting: false, offRouteFixCount: 0 };

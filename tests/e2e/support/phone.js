@@ -5,8 +5,8 @@ import { waitUntil } from '../../support/waitUntil.js';
 import { createPage, TIMEOUT_MS } from './browser.js';
 import { attachToClock, getClockTime } from './clock.js';
 
-// scripts/testEndToEnd.js sets PREVIEW_URL. The default is the address of `npm run dev`.
-const PREVIEW_URL = process.env.PREVIEW_URL ?? 'http://localhost:8081';
+// The address of `npm run dev`, for a run without scripts/testEndToEnd.js.
+const DEFAULT_PREVIEW_URL = 'http://localhost:8081';
 const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
 const LOAD_TIMEOUT_MS = 4 * TIMEOUT_MS;
 
@@ -47,7 +47,7 @@ export async function createPhone({
   }
 
   async function restartApp() {
-    const url = new URL(PREVIEW_URL);
+    const url = new URL(process.env.PREVIEW_URL ?? DEFAULT_PREVIEW_URL);
     const parameters = { panel: 'hidden', clock: getClockTime(), ...query };
     for (const [name, value] of Object.entries(parameters)) {
       url.searchParams.set(name, value);
