@@ -18,7 +18,6 @@ const FIREBASE_VARIABLES = {
 };
 
 const nativeRequest = globalThis.expo.modules.ExpoFetchModule.NativeRequest.prototype;
-const nodeTimeout = AbortSignal.timeout;
 
 /** Hermes has neither global, and libraries choose their implementation by them as they load. */
 function runWithoutNodeGlobals(callback) {
@@ -72,13 +71,10 @@ beforeEach(() => {
   jest.useFakeTimers({ now: START_MS, doNotFake: ['nextTick', 'setImmediate'] });
   nativeRequest.start = () => Promise.reject(new Error('Network request failed'));
   nativeRequest.cancel = jest.fn();
-  // Node's version ignores fake timers. Without it, Expo installs its polyfill, as on a phone.
-  delete AbortSignal.timeout;
 });
 
 afterEach(() => {
   jest.clearAllTimers();
-  AbortSignal.timeout = nodeTimeout;
 });
 
 test('a fresh install reaches Onboarding', async () => {
@@ -155,8 +151,8 @@ describe('a locked phone that gets a fix every 10 s', () => {
     expect((await listPositionTimesS(database)).slice(-6)).toEqual([90, 210, 330, 420, 450, 480]);
   });
 
-  test('notifies no_movement after 20 stationary minutes', async () => {
-    await deliverFixesEvery10S({ durationMin: 23, getLatitude: () => 46.67 });
+  test('notifies no_movement and no lost_contact in 45 stationary minutes', async () => {
+    await deliverFixesEvery10S({ durationMin: 45, getLatitude: () => 46.67 });
 
     const { calls } = phone.nativeModules.ExpoNotificationScheduler.scheduleNotificationAsync.mock;
     const alertCalls = calls.filter(([, content]) => content.data.alertId);

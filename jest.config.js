@@ -21,6 +21,7 @@ const REACT_NATIVE_PACKAGES = [
   '@expo',
   'expo',
 ];
+const EMULATOR_SETUP_PATH = '<rootDir>/tests/support/setUpEmulatorTests.js';
 
 function getTransformIgnorePatterns(packageNames) {
   return [`/node_modules/(?!(${packageNames.join('|')}))`];
@@ -81,12 +82,13 @@ export default {
       ...nodeProject,
       displayName: 'emulator',
       testMatch: ['<rootDir>/tests/{functions,integration,rules}/**/*.test.js'],
+      setupFilesAfterEnv: [EMULATOR_SETUP_PATH],
     },
     {
       ...nodeProject,
       displayName: 'e2e',
       testMatch: ['<rootDir>/tests/e2e/**/*.test.js'],
-      setupFilesAfterEnv: ['<rootDir>/tests/e2e/support/setUp.js'],
+      setupFilesAfterEnv: [EMULATOR_SETUP_PATH, '<rootDir>/tests/e2e/support/setUp.js'],
     },
     { ...nodeProject, displayName: 'corpus', testMatch: ['<rootDir>/tests/corpus/**/*.test.js'] },
   ],

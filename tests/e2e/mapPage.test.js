@@ -43,6 +43,21 @@ test('shows the name and age of each of four members in one spot', async () => {
   ]);
 });
 
+test('draws accuracy circles in proportion to accuracyM', async () => {
+  const members = [100, 400].map((accuracyM) =>
+    createMember(`${accuracyM} m`, createPosition({ accuracyM })),
+  );
+
+  const { page } = await openMapPage({ members });
+
+  const circles = page.locator('.accuracy-circle');
+  const [smallBox, largeBox] = [
+    await circles.first().boundingBox(),
+    await circles.last().boundingBox(),
+  ];
+  expect(largeBox.width / smallBox.width).toBeCloseTo(4, 0);
+});
+
 test('keeps a marker that is just north of the start above its symbol', async () => {
   const route = createRoute([{ eastM: 0 }, { eastM: 3000 }]);
   const members = [createMember('Ben', createPosition({ northM: 150 }))];

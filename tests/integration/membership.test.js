@@ -6,6 +6,7 @@ import {
   createEmulatorGroup,
   getPendingCount,
   waitUntilSent,
+  waitWithReconnect,
 } from './support/createEmulatorGroup.js';
 
 let ana, ben, clock, tripId, joinCode, recordWalk, listServerDocuments;
@@ -30,10 +31,6 @@ async function reportDistantFix(phone) {
   await phone.reportFix({ northM: 40_000 });
 }
 
-function listStoredPositions(phone) {
-  return phone.database.getAllAsync('SELECT * FROM positions');
-}
-
 describe('leaving offline', () => {
   beforeEach(async () => {
     await ben.setIsOnline(false);
@@ -50,7 +47,7 @@ describe('leaving offline', () => {
     await ben.setIsOnline(true);
     await waitUntilSent(ben);
 
-    expect(await listStoredPositions(ben)).toHaveLength(2);
+    expect(await ben.listStoredPositions()).toHaveLength(2);
     expect(await listServerDocuments('positions')).toHaveLength(2);
   });
 
@@ -60,7 +57,7 @@ describe('leaving offline', () => {
 
     await ben.setIsOnline(true);
 
-    await waitUntil(() => expect(ana.getAlerts()).toMatchObject([expected]));
+    await waitWithReconnect(() => expect(ana.getAlerts()).toMatchObject([expected]));
   });
 });
 
@@ -101,7 +98,7 @@ describe('deleting all data', () => {
     await reportDistantFix(ben);
 
     expect(ben.location.getMode()).toBe('off');
-    expect(await listStoredPositions(ben)).toEqual([]);
+    expect(await ben.listStoredPositions()).toEqual([]);
   });
 
   test('takes a new uid once the server has confirmed', async () => {
@@ -116,14 +113,16 @@ describe('deleting all data', () => {
   test('appears to a teammate as leaving, and the history on their phone stays', async () => {
     await ben.services.deletion.deleteAllData();
 
-    await waitUntil(() => expect(ana.getAlerts()).toMatchObject([{ resolution: 'member_left' }]));
+    await waitWithReconnect(() =>
+      expect(ana.getAlerts()).toMatchObject([{ resolution: 'member_left' }]),
+    );
     expect(await ana.listStoredPositions()).toHaveLength(2);
   });
 
   test("as the organizer ends the trip on a teammate's phone", async () => {
     await ana.services.deletion.deleteAllData();
 
-    await waitUntil(() => expect(ben.services.trips.getTrip(tripId).state).toBe('ended'));
+    await waitWithReconnect(() => expect(ben.services.trips.getTrip(tripId).state).toBe('ended'));
   });
 });
 
@@ -133,7 +132,7 @@ describe('a removed member', () => {
   test('learns of the removal and stops location updates', async () => {
     await removeBen();
 
-    await waitUntil(() => expect(ben.location.getMode()).toBe('off'));
+    await waitWithReconnect(() => expect(ben.location.getMode()).toBe('off'));
     expect(ben.services.trips.getTrip(tripId).isRemoved).toBe(true);
   });
 

@@ -25,4 +25,7 @@ jest.requireActual('@exodus/bytes/encoding.js');
 globalThis.Buffer = NodeBuffer;
 
 // Jest's default window is 750 dp wide, which the app lays out as a tablet.
-beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }));
+const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
+beforeEach(() => {
+  act(() => Dimensions.set({ window: PHONE_WINDOW }));
+});

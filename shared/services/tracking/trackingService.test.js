@@ -1,5 +1,6 @@
 import { createGroup } from '../../../tests/support/createGroup.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
+import { createPoint } from '../../../tests/support/geoFixtures.js';
 
 let ana, ben, tripId;
 
@@ -98,4 +99,16 @@ test('a position dismisses a "Tracking has stopped" that is showing', async () =
   await ben.reportFix();
 
   expect(ben.notifications.getVisible().map(({ id }) => id)).not.toContain('tracking-stopped');
+});
+
+test('a fix that the system delivers after leaving is not stored', async () => {
+  const subscribeToFixes = jest.spyOn(ben.location, 'subscribeToFixes');
+  await ben.restart();
+  const [deliverFixes] = subscribeToFixes.mock.lastCall;
+  await startTrip();
+  await ben.services.membership.leaveTrip(tripId);
+
+  await deliverFixes([createPoint({ accuracyM: 10, timestamp: ben.clock.now() })]);
+
+  expect(await ben.listStoredPositions()).toEqual([]);
 });

@@ -35,6 +35,17 @@ export function waitUntilSent(phone) {
 }
 
 /**
+ * Like waitUntil, but reconnects every phone once if `check` keeps failing. The emulator notifies no
+ * listener of a commit that ends the access of a stream that has been closed.
+ */
+export function waitWithReconnect(check) {
+  return waitUntil(check, { timeoutMs: 3 * SECOND_MS }).catch(async () => {
+    await Promise.all(runningPhones.map(({ services }) => services.retryNow()));
+    await waitUntil(check);
+  });
+}
+
+/**
  * Phones in an active trip on the emulators, with a route due east from ORIGIN. The first is the
  * organizer's. Their clock starts 12 hours ago, because readers clamp times to the server's.
  */
@@ -56,8 +67,10 @@ export async function createEmulatorGroup({ names = ['Ana', 'Ben'], getPhoneOpti
   for (const teammate of teammates) await teammate.services.membership.joinTrip(joinCode);
   for (const phone of phones) {
     const getTrip = () => phone.services.trips.getTrip(tripId);
-    await waitUntil(() => getTrip().members.length === names.length);
-    await waitUntil(() => Object.keys(getTrip().readinessByMemberId).length === names.length);
+    await waitWithReconnect(() => getTrip().members.length === names.length);
+    await waitWithReconnect(
+      () => Object.keys(getTrip().readinessByMemberId).length === names.length,
+    );
     await waitUntilSent(phone);
   }
 
