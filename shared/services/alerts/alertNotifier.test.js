@@ -109,6 +109,16 @@ describe('while this phone is offline', () => {
       { title: 'Lost contact with Ben', channel: 'alerts' },
     ]);
   });
+
+  test('an acknowledgement does not silence a member who is missing after the reconnect', async () => {
+    const [alert] = ana.getOpenAlerts({ memberId: ben.memberId });
+    await ana.services.alertActions.acknowledgeAlert(alert.id);
+
+    await ana.setIsOnline(true);
+    await simulate(6 * MINUTE_MS, { walking: [ana, chloe] });
+
+    expect(ana.getSoundedTitles()).toEqual(['You have no connection', 'Lost contact with Ben']);
+  });
 });
 
 test('every new SOS sounds on the SOS channel, however soon after the last', async () => {

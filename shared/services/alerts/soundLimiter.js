@@ -28,9 +28,9 @@ export function createSoundLimiter({ alerts }) {
     if (alert.type === 'sos') return !isOwn;
     const burstSoundedAt = soundedAtByBurstKey.get(getBurstKey(alert, context)) ?? -Infinity;
     if (mode === 'muted' || Math.abs(now - burstSoundedAt) <= BURST_WINDOW_MS) return false;
-    // An acknowledgement from during a break says nothing about a member who stays after it.
+    // An acknowledgement from during a break or an outage says nothing about the time after it.
     if (mode === 'escalated' || previousMode === 'muted') return true;
-    return alert.state !== 'acknowledged' && !isRepeat(alert);
+    return (alert.state === 'active' || previousMode === 'grouped') && !isRepeat(alert);
   }
 
   function recordSound(alert, context) {
