@@ -5,7 +5,7 @@ const GROUP_BREAK_RADIUS_M = 100;
 // About five minutes of walking, so that the last members to pack up do not count as left behind.
 const DEPARTED_DISTANCE_M = 300;
 
-function isAtGroupBreak({ groupBreak }, position) {
+export function isAtGroupBreak({ groupBreak }, position) {
   return groupBreak !== null && getDistanceM(groupBreak, position) <= GROUP_BREAK_RADIUS_M;
 }
 

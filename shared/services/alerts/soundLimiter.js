@@ -1,14 +1,16 @@
 import { MINUTE_MS } from '../../../functions/contract/time.js';
 import { getNotificationId } from '../../domain/alerts/alertNotification.js';
+import { isAtGroupBreak } from '../../domain/breaks.js';
 
 const REPEAT_WINDOW_MS = 5 * MINUTE_MS;
 // Longer than the stationary cadence, which spreads the alerts of one cause over that time.
 const BURST_WINDOW_MS = 3 * MINUTE_MS;
 
 /** Names a cause that can affect many members at once, or returns null. */
-function getBurstKey(alert, { isOwn, mode, previousMode }) {
+function getBurstKey(alert, { trip, isOwn, mode, previousMode }) {
   if (mode === 'escalated') return 'leftBehind';
-  if (previousMode === 'muted') return 'breakEnd';
+  if (alert.type === 'no_movement' && isAtGroupBreak(trip, alert)) return 'groupBreakEnd';
+  if (previousMode === 'muted') return 'ownBreakEnd';
   return alert.type === 'lost_contact' && !isOwn ? 'lostContact' : null;
 }
 

@@ -91,6 +91,24 @@ describe('a group break', () => {
     expect(ana.getSoundedTitles()).toHaveLength(1);
   });
 
+  test('sounds once when it ends before the alerts are raised', async () => {
+    await ana.services.breaks.startGroupBreak(clock.now() + 15 * MINUTE_MS);
+
+    await simulate(25 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.getSoundedTitles()).toHaveLength(1);
+  });
+
+  test('does not silence a member elsewhere whose own break ends just after it', async () => {
+    await ben.services.breaks.startBreak(clock.now() + 42 * MINUTE_MS);
+    await simulate(10 * MINUTE_MS, { walking: [ana], standing: [ben] });
+    await startGroupBreak();
+
+    await simulate(36 * MINUTE_MS, { standing: [ana, ben] });
+
+    expect(ana.getSoundedTitles()).toEqual(['You have not moved', 'Ben is not moving']);
+  });
+
   test('stays silent when it is extended', async () => {
     await startGroupBreak();
     await simulate(28 * MINUTE_MS, { standing: [ana, ben] });
