@@ -11,30 +11,20 @@ import { findMember, STALE_AFTER_MS } from '../trip.js';
 // Longer than the stationary cadence, so a position from after the break decides whether to sound.
 const BREAK_END_GRACE_MS = 3 * MINUTE_MS;
 
-function isOnBreak(member, { trip, track, newestByMemberId, openAlerts, now }) {
-  const judgedAt = Math.max(track.newest.recordedAt, now - BREAK_END_GRACE_MS);
+function getNoMovementMode(alert, context) {
+  const { trip, track, newestByMemberId, openAlerts, previousMode, now } = context;
+  const member = findMember(trip, alert.memberId);
+  const { recordedAt } = track.newest;
+  const judgedAt = Math.max(recordedAt, now - BREAK_END_GRACE_MS);
+
+  // Fixes scatter indoors, so the center of the stop decides whether it is at the group break.
+  const position = { ...track.newest, ...track.states.no_movement.center };
+  const stop = { trip, member, position, newestByMemberId };
   // An outage does not end a break: lost contact has its own notification.
   const alerts = openAlerts.filter(({ type }) => type !== 'lost_contact');
-  // One GPS outlier does not take a member out of a group break.
-  return [track.newest, track.previous ?? track.newest].some(
-    (position) =>
-      getBreakEndsAt({
-        trip,
-        member,
-        position,
-        newestByMemberId,
-        alerts,
-        now: position.recordedAt,
-      }) > judgedAt,
-  );
-}
-
-function getNoMovementMode(alert, context) {
-  const { trip, track, newestByMemberId, previousMode } = context;
-  const member = findMember(trip, alert.memberId);
-  if (isOnBreak(member, context)) return previousMode === 'announced' ? 'announced' : 'muted';
-  const position = track.newest;
-  return isLeftBehind({ trip, member, position, newestByMemberId }) ? 'escalated' : 'announced';
+  const isOnBreak = getBreakEndsAt({ ...stop, alerts, now: recordedAt }) > judgedAt;
+  if (isOnBreak) return previousMode === 'announced' ? 'announced' : 'muted';
+  return isLeftBehind(stop) ? 'escalated' : 'announced';
 }
 
 function getLostContactMode({ isOwn, previousMode, isOnline, onlineMs, startReceivedAt, now }) {

@@ -109,6 +109,18 @@ describe('a group break', () => {
     expect(ana.getSoundedTitles()).toEqual(['You have not moved', 'Ben is not moving']);
   });
 
+  test('still covers a member whose indoor fixes are 400 m off', async () => {
+    await startGroupBreak();
+    await simulate(22 * MINUTE_MS, { standing: [ana, ben] });
+
+    for (let fixCount = 0; fixCount < 3; fixCount++) {
+      await simulate(MINUTE_MS, { standing: [ana] });
+      await ben.reportFix({ northM: 400, accuracyM: 1200 });
+    }
+
+    expect(ana.getSoundedTitles()).toEqual([]);
+  });
+
   test('stays silent when it is extended', async () => {
     await startGroupBreak();
     await simulate(28 * MINUTE_MS, { standing: [ana, ben] });
