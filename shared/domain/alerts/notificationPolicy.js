@@ -2,7 +2,7 @@
 // - 'withheld': not yet, because the member's backlog is still arriving and may resolve it.
 // - 'grouped': under the one notification that says this phone has no connection.
 // - 'muted': without sound, because the member is on a break.
-// - 'announced': with its own notification. It never returns to one of the above.
+// - 'announced': with its own notification. Only the member's own break mutes it again.
 // - 'escalated': with sound, even if acknowledged, because the group has left the member at a break.
 import { MINUTE_MS } from '../../../functions/contract/time.js';
 import { getBreakEndsAt, isLeftBehind } from '../breaks.js';
@@ -16,6 +16,8 @@ function getNoMovementMode(alert, context) {
   const member = findMember(trip, alert.memberId);
   const { recordedAt } = track.newest;
   const judgedAt = Math.max(recordedAt, now - BREAK_END_GRACE_MS);
+  if (member.breakEndsAt > judgedAt) return 'muted';
+  if (previousMode === 'escalated') return previousMode;
 
   // Fixes scatter indoors, so the center of the stop decides whether it is at the group break.
   const position = { ...track.newest, ...track.states.no_movement.center };
@@ -44,7 +46,7 @@ export function getNotificationMode(alert, context) {
   const { track, previousMode } = context;
   if (alert.type === 'sos') return 'announced';
   if (alert.type === 'lost_contact') return getLostContactMode(context);
-  if (!track?.newest || previousMode === 'escalated') return previousMode;
+  if (!track?.newest) return previousMode;
   const isFromBeforeGap = track.previous === null && alert.raisedAt < track.newest.recordedAt;
   if (isFromBeforeGap) return previousMode;
   return alert.type === 'no_movement' ? getNoMovementMode(alert, context) : 'announced';

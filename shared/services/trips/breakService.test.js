@@ -63,6 +63,15 @@ describe('an own break of 30 minutes', () => {
   });
 });
 
+test('an own break that starts after the alert has sounded sounds again at its end', async () => {
+  await simulate(25 * MINUTE_MS, { walking: [ana], standing: [ben] });
+  await ben.services.breaks.startBreak(clock.now() + 15 * MINUTE_MS);
+
+  await simulate(19 * MINUTE_MS, { walking: [ana], standing: [ben] });
+
+  expect(ana.getSoundedTitles()).toEqual(['Ben is not moving', 'Ben is not moving']);
+});
+
 describe('a group break', () => {
   const startGroupBreak = () => ana.services.breaks.startGroupBreak(clock.now() + 30 * MINUTE_MS);
 
