@@ -6,10 +6,19 @@
 // - 'escalated': with sound, even if acknowledged, because the group has left the member at a break.
 import { MINUTE_MS } from '../../../functions/contract/time.js';
 import { getBreakEndsAt, isLeftBehind } from '../breaks.js';
+import { isBeyondGpsError } from '../fixes.js';
 import { findMember, STALE_AFTER_MS } from '../trip.js';
 
 // Longer than the stationary cadence, so a position from after the break decides whether to sound.
 const BREAK_END_GRACE_MS = 3 * MINUTE_MS;
+
+/** Whether positions that have yet to arrive may resolve `alert`. */
+function mayBeOutdated(alert, { track: { newest, previous, states } }) {
+  const isFromBeforeGap = previous === null && alert.raisedAt < newest.recordedAt;
+  const center = alert.type === 'no_movement' ? states.no_movement.center : null;
+  const isStillAtCenter = center !== null && !isBeyondGpsError(newest, center);
+  return isFromBeforeGap && !isStillAtCenter;
+}
 
 function getNoMovementMode(alert, context) {
   const { trip, track, newestByMemberId, openAlerts, previousMode, now } = context;
@@ -46,8 +55,6 @@ export function getNotificationMode(alert, context) {
   const { track, previousMode } = context;
   if (alert.type === 'sos') return 'announced';
   if (alert.type === 'lost_contact') return getLostContactMode(context);
-  if (!track?.newest) return previousMode;
-  const isFromBeforeGap = track.previous === null && alert.raisedAt < track.newest.recordedAt;
-  if (isFromBeforeGap) return previousMode;
+  if (!track?.newest || mayBeOutdated(alert, context)) return previousMode;
   return alert.type === 'no_movement' ? getNoMovementMode(alert, context) : 'announced';
 }

@@ -31,6 +31,17 @@ describe('a member who stays motionless while the group walks on', () => {
     expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
   });
 
+  test('sounds although their fixes come only every 6 minutes', async () => {
+    const { lat, lon } = lena.getNewestPosition(lena);
+    await simulate(6 * MINUTE_MS, { standing: [ana, ben] });
+    await lena.reportFix({ lat, lon });
+
+    await simulate(6 * MINUTE_MS, { walking: [ana, ben] });
+    await lena.reportFix({ lat, lon });
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
+  });
+
   test('sounds although the alert was acknowledged during the break', async () => {
     const [alert] = ana.getOpenAlerts({ memberId: lena.memberId });
     await ana.services.alertActions.acknowledgeAlert(alert.id);
