@@ -1,3 +1,5 @@
+import partition from 'lodash/partition.js';
+
 import { getDistanceM } from './geo.js';
 import { getCurrentMembers, isStale, STALE_AFTER_MS } from './trip.js';
 
@@ -12,15 +14,22 @@ export function isAtGroupBreak({ groupBreak }, position) {
 /** Whether `member` is still at the group break after most of the others have walked on. */
 export function isLeftBehind({ trip, member, position, newestByMemberId }) {
   if (!isAtGroupBreak(trip, position)) return false;
-  const others = getCurrentMembers(trip).filter(({ memberId }) => memberId !== member.memberId);
-  const departedMembers = others.filter(({ memberId }) => {
-    const newest = newestByMemberId[memberId];
-    return (
-      newest?.recordedAt > trip.groupBreak.startedAt &&
-      getDistanceM(trip.groupBreak, newest) > DEPARTED_DISTANCE_M + newest.accuracyM
-    );
-  });
-  return departedMembers.length > others.length / 2;
+  const otherPositions = getCurrentMembers(trip)
+    .filter(({ memberId }) => memberId !== member.memberId)
+    .flatMap(({ memberId }) => newestByMemberId[memberId] ?? []);
+  const [departedPositions, remainingPositions] = partition(
+    otherPositions,
+    (other) =>
+      other.recordedAt > trip.groupBreak.startedAt &&
+      getDistanceM(trip.groupBreak, other) > DEPARTED_DISTANCE_M + other.accuracyM,
+  );
+  // A phone that had stopped reporting by then is no evidence that its member has stayed.
+  const judgedAt = Math.min(
+    position.recordedAt,
+    Math.max(...departedPositions.map(({ recordedAt }) => recordedAt)),
+  );
+  const stayingPositions = remainingPositions.filter((other) => !isStale(other, judgedAt));
+  return departedPositions.length > stayingPositions.length;
 }
 
 function isCoveredByGroupBreak({ trip, member, position, newestByMemberId, alerts, now }) {

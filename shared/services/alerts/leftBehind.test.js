@@ -42,6 +42,12 @@ describe('a member who stays motionless while the group walks on', () => {
     expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
   });
 
+  test('sounds although another member’s phone has died at the break', async () => {
+    await simulate(8 * MINUTE_MS, { walking: [ana], standing: [lena] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
+  });
+
   test('sounds although the alert was acknowledged during the break', async () => {
     const [alert] = ana.getOpenAlerts({ memberId: lena.memberId });
     await ana.services.alertActions.acknowledgeAlert(alert.id);
