@@ -107,3 +107,13 @@ test.each([
 
   expect(await ben.services.routes.loadRoute(tripId)).toEqual(expected);
 });
+
+test('a malformed route does not stop positions after a reconnect', async () => {
+  await injectDocuments('route', [{ ...server.getRoute(tripId), polyline: '???', revision: 9 }]);
+  await ben.setIsOnline(false);
+  await ana.reportFix();
+
+  await ben.setIsOnline(true);
+
+  expect(ben.getNewestPosition(ana)).toMatchObject({ recordedAt: clock.now() });
+});

@@ -1,6 +1,7 @@
 import { readPositionCursor } from '../../data/cursorRepository.js';
 import { rewindCursor } from '../../domain/positionCursor.js';
 import { getCurrentMembers } from '../../domain/trip.js';
+import { logError } from '../tasks.js';
 
 /**
  * Receives a trip's positions: each member's newest, then the pages after the stored cursor, then
@@ -27,7 +28,7 @@ export function openPositionFeed({ trip, onSnapshot, onError }, dependencies) {
    */
   function refreshTrip() {
     return backend.fetchTripEdits(tripId, trip).then(
-      (edits) => tripIntake.receiveFetchedEdits(tripId, edits),
+      (edits) => tripIntake.receiveFetchedEdits(tripId, edits).catch(logError),
       () => {},
     );
   }
