@@ -30,6 +30,11 @@ export function createElementMarker(latLng, element, options) {
   return L.marker(latLng, { icon, interactive: false, keyboard: false, ...options });
 }
 
+/** Adds a polyline that has no points yet and ignores taps. */
+export function addPolyline(leafletMap, options) {
+  return L.polyline([], { interactive: false, ...options }).addTo(leafletMap);
+}
+
 /** Adds `element` above the map. Taps on it do not reach the map. */
 export function addOverlay(leafletMap, element) {
   L.DomEvent.disableClickPropagation(element);

@@ -1,4 +1,4 @@
-import { METERS_PER_FOOT, METERS_PER_MILE } from '../shared/domain/format.js';
+import { UNIT_SYSTEMS } from '../shared/domain/format.js';
 import { RADIANS_PER_DEGREE } from '../shared/domain/geo.js';
 
 const EQUATOR_METERS_PER_PIXEL_AT_ZOOM_0 = 156_543.034;
@@ -6,17 +6,17 @@ const MAX_MERCATOR_LAT = 85.05;
 const MIN_GRID_STEP_PX = 56;
 const ROUND_VALUES = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000];
 
-function createSteps(values, symbol, unitM) {
-  return values.map((value) => ({ distanceM: value * unitM, value, symbol }));
+function createSteps(values, { symbol, sizeM }) {
+  return values.map((value) => ({ distanceM: value * sizeM, value, symbol }));
 }
 
 const LONG_STEPS = {
-  metric: createSteps(ROUND_VALUES, 'km', 1000),
-  imperial: createSteps(ROUND_VALUES, 'mi', METERS_PER_MILE),
+  metric: createSteps(ROUND_VALUES, UNIT_SYSTEMS.metric.long),
+  imperial: createSteps(ROUND_VALUES, UNIT_SYSTEMS.imperial.long),
 };
 const SHORT_STEPS = {
-  metric: createSteps([10, 20, 50, 100, 200, 500], 'm', 1),
-  imperial: createSteps([20, 50, 100, 200, 500, 1000, 2000], 'ft', METERS_PER_FOOT),
+  metric: createSteps([10, 20, 50, 100, 200, 500], UNIT_SYSTEMS.metric.short),
+  imperial: createSteps([20, 50, 100, 200, 500, 1000, 2000], UNIT_SYSTEMS.imperial.short),
 };
 
 function findStep(steps, minDistanceM) {

@@ -2,11 +2,12 @@ import * as L from 'leaflet';
 
 import { getLongLines } from '../../shared/domain/drawnRoute.js';
 import { wrapLongitude } from '../../shared/domain/geo.js';
-import { createElement, createElementMarker } from '../elements.js';
+import { addPolyline, createElement, createElementMarker } from '../elements.js';
 import { toLatLng, toLatLngs } from '../latLng.js';
 
 /** Farther out a fingertip covers kilometers, so a tap zooms in instead of adding a waypoint. */
 const MIN_WAYPOINT_ZOOM = 10;
+const ZOOM_LEVELS_PER_TAP = 3;
 
 function toPoint({ lat, lng }) {
   return { lat, lon: wrapLongitude(lng) };
@@ -14,11 +15,9 @@ function toPoint({ lat, lng }) {
 
 /** The route being drawn. The app owns the points; this layer only reports taps and drags. */
 export function createDrawingLayer(leafletMap, { onEvent }) {
-  const addLine = (className) =>
-    L.polyline([], { className, interactive: false }).addTo(leafletMap);
-  const casing = addLine('route-casing');
-  const line = addLine('route-line');
-  const longLineDashes = addLine('long-line-dashes');
+  const casing = addPolyline(leafletMap, { className: 'route-casing' });
+  const line = addPolyline(leafletMap, { className: 'route-line' });
+  const longLineDashes = addPolyline(leafletMap, { className: 'long-line-dashes' });
   const handles = L.layerGroup().addTo(leafletMap);
   let isDrawing = false;
 
@@ -51,7 +50,7 @@ export function createDrawingLayer(leafletMap, { onEvent }) {
   leafletMap.on('click', ({ latlng }) => {
     if (!isDrawing) return;
     if (leafletMap.getZoom() < MIN_WAYPOINT_ZOOM) {
-      leafletMap.setView(latlng, leafletMap.getZoom() + 3);
+      leafletMap.setView(latlng, leafletMap.getZoom() + ZOOM_LEVELS_PER_TAP);
     } else {
       onEvent({ type: 'pointAdded', point: toPoint(latlng) });
     }

@@ -1,5 +1,4 @@
-import * as L from 'leaflet';
-
+import { addPolyline } from '../elements.js';
 import { getGridStep } from '../scale.js';
 import { isBaseTerrainVisible } from '../zoomLevels.js';
 
@@ -21,7 +20,7 @@ function getGridLines(leafletMap, { viewBounds, zoom, units }) {
 
 /** Squares of the scale bar's length, which give a sense of distance where the ground is empty. */
 export function createGridLayer(leafletMap) {
-  const grid = L.polyline([], { className: 'distance-grid', interactive: false }).addTo(leafletMap);
+  const grid = addPolyline(leafletMap, { className: 'distance-grid' });
 
   return {
     inputs: ['viewBounds', 'units'],

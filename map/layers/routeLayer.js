@@ -1,16 +1,14 @@
-import * as L from 'leaflet';
-
 import { splitSegments } from '../../shared/domain/routeSegments.js';
+import { addPolyline } from '../elements.js';
 import { toLatLngs } from '../latLng.js';
 import { getMetersPerPixel } from '../scale.js';
 
 /** The route line, inside a corridor that reaches `deviationM` to each side of it. */
 export function createRouteLayer(leafletMap) {
-  const addLine = (options) => L.polyline([], { interactive: false, ...options }).addTo(leafletMap);
   // The corridor is not clipped, because it is visible when its center line is far outside the view.
-  const corridor = addLine({ className: 'route-corridor', noClip: true });
-  const casing = addLine({ className: 'route-casing' });
-  const line = addLine({ className: 'route-line' });
+  const corridor = addPolyline(leafletMap, { className: 'route-corridor', noClip: true });
+  const casing = addPolyline(leafletMap, { className: 'route-casing' });
+  const line = addPolyline(leafletMap, { className: 'route-line' });
 
   return {
     inputs: ['route', 'deviationM', 'viewBounds'],

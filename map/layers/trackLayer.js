@@ -1,19 +1,11 @@
 import * as L from 'leaflet';
 
+import { splitIntoChunks } from '../../shared/domain/routeSegments.js';
 import { getTrackPositionAt, splitTrackAtGaps } from '../../shared/domain/track.js';
 import { toLatLngs } from '../latLng.js';
 
 /** A frame redraws only the chunk that `timeMs` falls in, so its cost is the same on a long trip. */
 const CHUNK_EDGE_COUNT = 400;
-
-/** Consecutive chunks of a segment share one position. */
-function splitIntoChunks(segment) {
-  const chunks = [];
-  for (let index = 0; index < segment.length; index += CHUNK_EDGE_COUNT) {
-    chunks.push(segment.slice(index, index + CHUNK_EDGE_COUNT + 1));
-  }
-  return chunks;
-}
 
 function createTrackLine(group, { positions, referenceLon }) {
   const addLine = (points) =>
@@ -23,7 +15,7 @@ function createTrackLine(group, { positions, referenceLon }) {
       interactive: false,
     }).addTo(group);
   const chunks = splitTrackAtGaps(positions)
-    .flatMap(splitIntoChunks)
+    .flatMap((segment) => splitIntoChunks(segment, CHUNK_EDGE_COUNT))
     .map((chunkPositions) => ({ positions: chunkPositions, line: addLine(chunkPositions) }));
   const partialLine = addLine([]);
   const lines = [...chunks.map((chunk) => chunk.line), partialLine];

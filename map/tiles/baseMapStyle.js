@@ -5,7 +5,7 @@ import {
   PolygonSymbolizer,
 } from 'protomaps-leaflet';
 
-import { MAX_BASE_TERRAIN_ZOOM } from '../zoomLevels.js';
+import { MAX_BASE_TERRAIN_ZOOM, TILE_SIZE_PX } from '../zoomLevels.js';
 import { getFont, getTextOptions, palette } from './palette.js';
 import { createPointSymbolizer } from './pointSymbolizer.js';
 
@@ -15,7 +15,8 @@ const MIN_CITY_POPULATION = 100_000;
 const MIN_LABELED_COUNTRY_RADIUS_PX = 13;
 
 function isCountryLabeled(zoom, { props }) {
-  return (props.radiusDeg / 360) * 256 * 2 ** zoom >= MIN_LABELED_COUNTRY_RADIUS_PX;
+  const worldWidthPx = TILE_SIZE_PX * 2 ** zoom;
+  return (props.radiusDeg / 360) * worldWidthPx >= MIN_LABELED_COUNTRY_RADIUS_PX;
 }
 
 function isCity({ props }) {

@@ -7,10 +7,9 @@ import {
   PolygonSymbolizer,
 } from 'protomaps-leaflet';
 
+import { TILE_SIZE_PX } from '../zoomLevels.js';
 import { getTextOptions, palette } from './palette.js';
 import { createPointSymbolizer } from './pointSymbolizer.js';
-
-const TILE_SIZE_PX = 256;
 
 /** Covers the base map in every tile that has data, and leaves it visible in the others. */
 const groundSymbolizer = {
@@ -53,7 +52,7 @@ function createLineLabel(color) {
   return new LineLabelSymbolizer({ ...getTextOptions(12, color), width: 3, offset: 4 });
 }
 
-/** A quiet topographic style in which footpaths are the darkest lines. */
+/** A low-contrast topographic style in which footpaths are the darkest lines. */
 export function createHikingStyle(schema) {
   return {
     paintRules: [

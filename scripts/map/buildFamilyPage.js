@@ -1,17 +1,12 @@
-import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { mdiTerrain } from '@mdi/js';
 
 import { colors } from '../../global/theme.js';
-import { bundlePage } from './bundlePage.js';
+import { bundlePage, getHashSource } from './bundlePage.js';
 import { resolveProjectPath, writeGeneratedFile } from './generatedFiles.js';
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24" fill="${colors.brand}" aria-hidden="true"><path d="${mdiTerrain}"/></svg>`;
-
-function getHashSource(text) {
-  return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
-}
 
 async function writePage(pageName, { script, style }) {
   const content = await readFile(resolveProjectPath(`map/family/${pageName}.html`), 'utf8');

@@ -1,15 +1,12 @@
-import { createHash } from 'node:crypto';
-
-import { bundlePage } from './bundlePage.js';
+import { bundlePage, getHashSource } from './bundlePage.js';
 import { writeGeneratedFile } from './generatedFiles.js';
 
 /** Writes the WebView's page as a module. Its content security policy allows no request. */
 export async function buildMapPage() {
   const { script, style } = await bundlePage('map/page.js');
-  const scriptHash = createHash('sha256').update(script).digest('base64');
   const contentSecurityPolicy = [
     "default-src 'none'",
-    `script-src 'sha256-${scriptHash}'`,
+    `script-src ${getHashSource(script)}`,
     "style-src 'unsafe-inline'",
     'img-src data: blob:',
     'font-src data:',

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { build } from 'esbuild';
 
 import { resolveProjectPath } from './generatedFiles.js';
@@ -17,4 +18,9 @@ export async function bundlePage(entryPath) {
   });
   const getOutput = (extension) => outputFiles.find((file) => file.path.endsWith(extension)).text;
   return { script: getOutput('.js'), style: getOutput('.css') };
+}
+
+/** Returns the content security policy source that allows the inline script or style `text`. */
+export function getHashSource(text) {
+  return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
 }

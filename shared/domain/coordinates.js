@@ -1,4 +1,5 @@
 // Reads coordinates in the forms that guidebooks, GPS units and map apps use.
+import { isValidPoint } from './geo.js';
 
 const DECIMAL = String.raw`(-?\d+(?:\.\d+)?)`;
 /** A dropped pin comes before the center of the view in links that hold both. */
@@ -26,7 +27,8 @@ function normalizeText(text) {
 
 /** With no point in the text, "46,5 8,25" has decimal commas and "46,8" is a pair of integers. */
 function replaceDecimalCommas(text) {
-  const hasDecimalCommas = !text.includes('.') && text.match(/\d+/g)?.length > 2;
+  const digitGroups = text.match(/\d+/g) ?? [];
+  const hasDecimalCommas = !text.includes('.') && digitGroups.length > 2;
   return hasDecimalCommas ? text.replace(/(\d+),(\d+)/g, '$1.$2') : text;
 }
 
@@ -50,31 +52,37 @@ function splitAngles(text) {
   return [numbers.slice(0, middleIndex).join(' '), numbers.slice(middleIndex).join(' ')];
 }
 
-/** Parses degrees with optional minutes and seconds. Returns NaN for anything else. */
+/** Parses degrees with optional minutes and seconds. Returns null for anything else. */
 function parseAngleDeg(text, [positiveLetter, negativeLetter]) {
   const parts = text.replace(positiveLetter, '').replace(negativeLetter, '').trim().split(/\s+/);
   // Only the last part may have a fraction.
-  if (!/^-?(\d+ ){0,2}\d+(\.\d+)?$/.test(parts.join(' '))) return NaN;
+  if (!/^-?(\d+ ){0,2}\d+(\.\d+)?$/.test(parts.join(' '))) return null;
 
   const hasMinusSign = parts[0].startsWith('-');
   const [degrees, minutes = 0, seconds = 0] = parts.map((part) => Math.abs(Number(part)));
-  if (minutes >= 60 || seconds >= 60 || (hasMinusSign && text.includes(positiveLetter))) return NaN;
+  if (minutes >= 60 || seconds >= 60 || (hasMinusSign && text.includes(positiveLetter)))
+    return null;
   const sign = hasMinusSign || text.includes(negativeLetter) ? -1 : 1;
   return sign * (degrees + minutes / 60 + seconds / 3600);
 }
 
-function parseAnglesDeg(text) {
-  const linkMatch = LINK_PATTERNS.map((pattern) => text.match(pattern)).find(Boolean);
-  if (linkMatch) return [Number(linkMatch[1]), Number(linkMatch[2])];
+function parseMapLink(text) {
+  const match = LINK_PATTERNS.map((pattern) => text.match(pattern)).find(Boolean);
+  return match ? { lat: Number(match[1]), lon: Number(match[2]) } : null;
+}
 
+function parseAnglePair(text) {
   const angles = splitAngles(
     replaceDecimalCommas(normalizeText(text)).replace(/[,;/]/g, ' ').trim(),
   );
-  return angles ? [parseAngleDeg(angles[0], 'NS'), parseAngleDeg(angles[1], 'EW')] : [NaN, NaN];
+  if (!angles) return null;
+  const lat = parseAngleDeg(angles[0], 'NS');
+  const lon = parseAngleDeg(angles[1], 'EW');
+  return lat === null || lon === null ? null : { lat, lon };
 }
 
 /** Returns `{ lat, lon }`, or null when `text` is not a pair of coordinates within range. */
 export function parseCoordinates(text) {
-  const [lat, lon] = parseAnglesDeg(text);
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+  const point = parseMapLink(text) ?? parseAnglePair(text);
+  return point && isValidPoint(point) ? point : null;
 }

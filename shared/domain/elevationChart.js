@@ -1,3 +1,5 @@
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
 import simplify from 'simplify-js';
 
 /** A smaller range is not stretched to the full height, so a flat walk looks flat. */
@@ -5,8 +7,8 @@ const MIN_ELEVATION_RANGE_M = 150;
 
 /** Scales an elevation profile into a `width` by `height` box, with y counted from the top. */
 export function getElevationChart(profile, { width, height }) {
-  const lowestM = profile.reduce((low, { elevationM }) => Math.min(low, elevationM), Infinity);
-  const highestM = profile.reduce((high, { elevationM }) => Math.max(high, elevationM), -Infinity);
+  const lowestM = minBy(profile, 'elevationM').elevationM;
+  const highestM = maxBy(profile, 'elevationM').elevationM;
   const rangeM = Math.max(highestM - lowestM, MIN_ELEVATION_RANGE_M);
   const lengthM = profile.at(-1).distanceM;
 

@@ -47,6 +47,11 @@ export function getBearingDeg(from, to) {
   return (Math.atan2(eastM, northM) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
+/** Also false if a coordinate is NaN. */
+export function isValidPoint({ lat, lon }) {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
 /** Returns the equivalent of `lon` within 180° of `referenceLon`. */
 export function wrapLongitude(lon, referenceLon = 0) {
   return lon - 360 * Math.round((lon - referenceLon) / 360);

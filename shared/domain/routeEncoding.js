@@ -1,4 +1,5 @@
 import flexpolyline from '@here/flexpolyline';
+import { isValidPoint } from './geo.js';
 
 const COORDINATE_PRECISION = 6;
 const COORDINATE_FACTOR = 10 ** COORDINATE_PRECISION;
@@ -32,7 +33,7 @@ function roundCoordinate(valueDeg) {
 
 function decodePoint([lat, lon, ele]) {
   const point = { lat: roundCoordinate(lat), lon: roundCoordinate(lon) };
-  if (!(Math.abs(point.lat) <= 90 && Math.abs(point.lon) <= 180)) {
+  if (!isValidPoint(point)) {
     throw new RangeError(`polyline has a point out of range: lat ${lat}, lon ${lon}`);
   }
   return ele === undefined ? point : { ...point, ele };

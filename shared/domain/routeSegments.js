@@ -1,4 +1,5 @@
 // A segment is a continuous run of points. Nothing connects one segment to the next.
+import range from 'lodash/range.js';
 import sumBy from 'lodash/sumBy.js';
 
 import { getPathLengthM } from './geo.js';
@@ -23,4 +24,11 @@ export function flattenSegments(segments) {
 
 export function getTotalLengthM(segments) {
   return sumBy(segments, getPathLengthM);
+}
+
+/** Returns chunks of at most `edgeCount` edges. Consecutive chunks share one point. */
+export function splitIntoChunks(segment, edgeCount) {
+  return range(0, segment.length, edgeCount).map((startIndex) =>
+    segment.slice(startIndex, startIndex + edgeCount + 1),
+  );
 }

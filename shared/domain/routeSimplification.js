@@ -4,6 +4,7 @@ import { MAX_ROUTE_POINT_COUNT } from '../../functions/contract/limits.js';
 import { UserError } from './errors.js';
 import { formatCount } from './format.js';
 import { getOffset } from './geo.js';
+import { splitIntoChunks } from './routeSegments.js';
 
 /** With the rounding of the encoded polyline, the stored route is within 2 m of the original. */
 const TOLERANCE_M = 1.9;
@@ -23,8 +24,7 @@ export function simplifySegments(segments) {
   let pointCount = 0;
   return segments.map((segment) => {
     const keptPoints = [segment[0]];
-    for (let index = 0; index < segment.length; index += CHUNK_EDGE_COUNT) {
-      const chunk = segment.slice(index, index + CHUNK_EDGE_COUNT + 1);
+    for (const chunk of splitIntoChunks(segment, CHUNK_EDGE_COUNT)) {
       keptPoints.push(...simplifyChunk(chunk).slice(1));
       if (pointCount + keptPoints.length > MAX_ROUTE_POINT_COUNT) {
         const limit = formatCount(MAX_ROUTE_POINT_COUNT, 'point');
