@@ -1,4 +1,5 @@
 import { createRefusal } from '../callable.js';
+import { INITIAL_MEMBER_FIELDS } from '../contract/initialFields.js';
 import { REFUSALS } from '../contract/refusals.js';
 import { collections } from '../firestore.js';
 
@@ -8,16 +9,7 @@ export function getMembersRef(tripId) {
 
 /** `uid` repeats the document id, because a collection group cannot be queried by id. */
 export function createMemberDocument(member, { uid, role, now }) {
-  return {
-    ...member,
-    uid,
-    role,
-    joinedAt: now,
-    leftAt: null,
-    isRemoved: false,
-    breakEndsAt: null,
-    revision: 0,
-  };
+  return { ...member, ...INITIAL_MEMBER_FIELDS, uid, role, joinedAt: now };
 }
 
 /** Returns the trip's snapshot, or refuses a `uid` that is not its organizer. */

@@ -1,6 +1,10 @@
 // The in-memory counterpart of the trip callables in functions/. It has no rate limits.
 import { randomBytes } from 'node:crypto';
 
+import {
+  INITIAL_MEMBER_FIELDS,
+  INITIAL_TRIP_FIELDS,
+} from '../../functions/contract/initialFields.js';
 import { createJoinCode, normalizeJoinCode } from '../../functions/contract/joinCode.js';
 import { MAX_MEMBER_COUNT } from '../../functions/contract/limits.js';
 import { REFUSALS } from '../../functions/contract/refusals.js';
@@ -17,8 +21,7 @@ export function createMemoryFunctions({ clock, database }) {
   }
 
   function createMemberDocument(member, role) {
-    const status = { joinedAt: clock.now(), leftAt: null, isRemoved: false };
-    return { ...member, ...status, role, breakEndsAt: null, revision: 0 };
+    return { ...member, ...INITIAL_MEMBER_FIELDS, role, joinedAt: clock.now() };
   }
 
   function createTrip(uid, { tripId, joinCode, settings, member }) {
@@ -32,14 +35,9 @@ export function createMemoryFunctions({ clock, database }) {
     const assignedCode = findRecordByCode(joinCode) ? createJoinCode(randomBytes) : joinCode;
     database.createRecord(tripId, {
       ...settings,
-      state: 'draft',
-      startedAt: null,
-      endedAt: null,
-      groupBreak: null,
-      revision: 0,
+      ...INITIAL_TRIP_FIELDS,
       joinCode: assignedCode,
       organizerId: member.memberId,
-      sharedUntil: null,
     });
     database.updateMember(tripId, uid, createMemberDocument(member, 'organizer'));
     return { joinCode: assignedCode };
