@@ -28,7 +28,7 @@ function getClientAddress(forwardedFor = '') {
   return address?.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address?.toString();
 }
 
-async function readCounter(transaction, { key, maxCount }, rateLimit, now) {
+async function readCounter(transaction, { key, maxCount, rateLimit, now }) {
   const ref = collections.rateLimits.doc(hashToDocumentId(`${rateLimit.name}/${key}`));
   const stored = (await transaction.get(ref)).data();
   const isCurrent = stored !== undefined && stored.expiresAt > now;
@@ -50,7 +50,7 @@ export async function checkRateLimit(transaction, rateLimit, { uid, forwardedFor
     subjects.push({ key: `address/${address}`, maxCount: rateLimit.maxPerAddress });
   }
   const counters = await Promise.all(
-    subjects.map((subject) => readCounter(transaction, subject, rateLimit, now)),
+    subjects.map((subject) => readCounter(transaction, { ...subject, rateLimit, now })),
   );
   if (counters.some(({ count, maxCount }) => count >= maxCount)) {
     throw createRefusal(REFUSALS.rateLimited);

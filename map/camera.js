@@ -21,6 +21,16 @@ function getOverviewBounds({ route, tracks, overviewBounds, referenceLon }) {
   return getPointBounds(positions.length > 0 ? positions : (route?.points ?? []), referenceLon);
 }
 
+function hasNewContent(state, previousState) {
+  return (
+    previousState === null ||
+    state.route !== previousState.route ||
+    state.tracks !== previousState.tracks ||
+    state.overviewBounds !== previousState.overviewBounds ||
+    state.locatedMembers.length > previousState.locatedMembers.length
+  );
+}
+
 /**
  * Decides what the map shows. The initial mode, 'overview', shows a live team in its surroundings,
  * and otherwise all tracks or the whole route. It keeps the members in view, as 'team' and 'self' do.
@@ -85,16 +95,19 @@ export function createCamera(leafletMap) {
     }
     if (mode === 'manual') return;
 
-    const hasNewContent =
-      ['route', 'tracks', 'overviewBounds'].some((key) => state[key] !== previousState?.[key]) ||
-      state.locatedMembers.length > previousState.locatedMembers.length;
-    if (hasNewContent || getFollowedLatLngs().some(isNearEdge)) fitMode({ animate: false });
+    if (hasNewContent(state, previousState) || getFollowedLatLngs().some(isNearEdge)) {
+      fitMode({ animate: false });
+    }
+  }
+
+  function selectManualMode() {
+    mode = 'manual';
   }
 
   for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
     leafletMap
       .getContainer()
-      .addEventListener(eventName, () => (mode = 'manual'), { capture: true, passive: true });
+      .addEventListener(eventName, selectManualMode, { capture: true, passive: true });
   }
   leafletMap.on('resize', () => {
     if (mode !== 'manual') fitMode({ animate: false });

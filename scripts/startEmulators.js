@@ -88,7 +88,7 @@ export async function startEmulators({
     'firebase',
     [
       'emulators:start',
-      `--only=${PUBLIC_EMULATORS}`,
+      `--only=${PUBLIC_EMULATORS.join(',')}`,
       '--project',
       PROJECT_ID,
       '--config',

@@ -6,8 +6,8 @@ import { IdleFace } from './components/IdleFace.js';
 import { PendingSosFace } from './components/PendingSosFace.js';
 import { RefusedSosFace } from './components/RefusedSosFace.js';
 import { SosFace } from './components/SosFace.js';
-import { TripFace } from './components/TripFace.js';
 import { SosHoldButton } from './components/SosHoldButton.js';
+import { TripFace } from './components/TripFace.js';
 import { getLinkStatus } from './phoneClient.js';
 import { watchColors } from './watchColors.js';
 

@@ -38,7 +38,9 @@ export function createPhoneClient({ link, clock, appState, secureStore, random, 
   function updateTime(now) {
     const { pendingSos, updatedAt } = store.getState();
     // After the clock is set back, the age of the summary is unknown.
-    if (now < updatedAt) store.setState({ summary: null, updatedAt: null, pollingStartedAt: now });
+    if (updatedAt !== null && now < updatedAt) {
+      store.setState({ summary: null, updatedAt: null, pollingStartedAt: now });
+    }
     if (pendingSos && now - pendingSos.heldAt > MAX_PENDING_SOS_AGE_MS) {
       applySosResult({ id: pendingSos.id, refusalMessage: EXPIRED_SOS_MESSAGE });
     }
@@ -62,7 +64,7 @@ export function createPhoneClient({ link, clock, appState, secureStore, random, 
 
   function applySummary(summary, requestedAt) {
     const { summary: previousSummary, updatedAt } = store.getState();
-    if (requestedAt < updatedAt) return;
+    if (updatedAt !== null && requestedAt < updatedAt) return;
     store.setState({ summary, updatedAt: requestedAt });
 
     const newAlerts = differenceBy(

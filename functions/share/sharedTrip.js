@@ -6,16 +6,15 @@ const CANDIDATE_POSITION_COUNT = 20;
 
 /** Returns the snapshot of the trip that `token` gives access to at `now`, or null. */
 export async function findSharedTrip(token, now) {
-  const [linkSnapshot] = (await collections.shareLinks.where('token', '==', token).limit(1).get())
-    .docs;
+  const linkQuery = collections.shareLinks.where('token', '==', token).limit(1);
+  const [linkSnapshot] = (await linkQuery.get()).docs;
   if (!linkSnapshot) {
     return null;
   }
   const link = linkSnapshot.data();
   const tripSnapshot = await collections.trips.doc(link.tripId).get();
-  return tripSnapshot.exists && isShareLinkActive(link, tripSnapshot.data(), now)
-    ? tripSnapshot
-    : null;
+  const isActive = tripSnapshot.exists && isShareLinkActive(link, tripSnapshot.data(), now);
+  return isActive ? tripSnapshot : null;
 }
 
 async function readPositions(query) {

@@ -19,7 +19,7 @@ const requestSchema = v.object({
   member: newMemberSchema,
 });
 
-async function addMember(transaction, tripId, member, { uid, now }) {
+async function addMember(transaction, { tripId, member }, { uid, now }) {
   const membersRef = getMembersRef(tripId);
   const members = (await transaction.get(membersRef)).docs.map((snapshot) => snapshot.data());
   const ownMember = members.find((candidate) => candidate.uid === uid);
@@ -57,7 +57,7 @@ export const joinTrip = defineCallable(requestSchema, async ({ joinCode, member 
     const countGuess = await checkRateLimit(transaction, RATE_LIMITS.codeGuess, context);
     const snapshot = isJoinCode(joinCode) ? await findTripByJoinCode(transaction, joinCode) : null;
     if (snapshot) {
-      await addMember(transaction, snapshot.id, member, context);
+      await addMember(transaction, { tripId: snapshot.id, member }, context);
     } else {
       countGuess();
     }

@@ -20,11 +20,14 @@ async function decodeImage(bytes) {
 /** Fills `tileElement` with the tile, or with the matching part of its nearest ancestor. */
 async function drawTile(tileElement, { z, x, y }, readTile) {
   for (let levelCount = 0; levelCount <= Math.min(z, MAX_ANCESTOR_LEVEL_COUNT); levelCount += 1) {
-    const bytes = await readTile({ z: z - levelCount, x: x >> levelCount, y: y >> levelCount });
+    const scale = 2 ** levelCount;
+    const ancestor = { z: z - levelCount, x: Math.floor(x / scale), y: Math.floor(y / scale) };
+    const bytes = await readTile(ancestor);
     if (bytes) {
-      const scale = 2 ** levelCount;
+      const leftPercent = (100 * (x % scale)) / scale;
+      const topPercent = (100 * (y % scale)) / scale;
       const image = await decodeImage(bytes);
-      image.style.transform = `scale(${scale}) translate(${(-100 * (x % scale)) / scale}%, ${(-100 * (y % scale)) / scale}%)`;
+      image.style.transform = `scale(${scale}) translate(${-leftPercent}%, ${-topPercent}%)`;
       tileElement.append(image);
       return;
     }

@@ -13,6 +13,9 @@ import { createRasterLayer } from './rasterLayer.js';
 import { createVectorLayer } from './vectorLayer.js';
 import { VECTOR_SCHEMAS } from './vectorSchemas.js';
 
+/** An unknown schema is drawn without a background, so its layer is above the other packages. */
+const GENERIC_SCHEMA_Z_INDEX = 100;
+
 function createPackageLayer(mapPackage, readTile) {
   const { id, format, layerNames, minZoom, maxZoom, outerBounds } = mapPackage;
   const readPackageTile = (tile) => readTile(id, tile);
@@ -30,8 +33,7 @@ function createPackageLayer(mapPackage, readTile) {
   return createVectorLayer(readPackageTile, {
     ...options,
     ...(schema ? createHikingStyle(schema) : createGenericStyle(layerNames)),
-    // An unknown schema is drawn without a ground, so it lies over the other packages.
-    zIndex: schema ? options.zIndex : 100,
+    zIndex: schema ? options.zIndex : GENERIC_SCHEMA_Z_INDEX,
     maxDataZoom: maxZoom,
     // protomaps-leaflet ignores a maxDataZoom of 0. This levelDiff selects the level 0 tile instead.
     levelDiff: maxZoom === 0 ? options.maxZoom : 0,

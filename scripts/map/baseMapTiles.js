@@ -13,7 +13,9 @@ import { loadFeaturesByLayer } from './baseMapFeatures.js';
 const MIN_POPULATIONS = [Infinity, Infinity, 5_000_000, 1_000_000, 300_000, 100_000, 0];
 
 function createTilesAtZoom(featuresByLayer, z) {
-  const isIncluded = ({ properties }) => !(properties.population < MIN_POPULATIONS[z]);
+  // Only places have a population. Every other feature is in every level.
+  const isIncluded = ({ properties: { population } }) =>
+    population === undefined || population >= MIN_POPULATIONS[z];
   const indexesByLayer = mapValues(featuresByLayer, (features) =>
     geojsonvt(
       { type: 'FeatureCollection', features: features.filter(isIncluded) },
@@ -26,7 +28,7 @@ function createTilesAtZoom(featuresByLayer, z) {
     for (const y of range(2 ** z)) {
       const layers = pickBy(
         mapValues(indexesByLayer, (index) => index.getTile(z, x, y)),
-        (layer) => layer?.features.length > 0,
+        (layer) => layer && layer.features.length > 0,
       );
       if (Object.keys(layers).length > 0) {
         const data = gzipSync(vtpbf.fromGeojsonVt(layers, { version: 2 }), { level: 9 });

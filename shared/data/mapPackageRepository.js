@@ -1,7 +1,7 @@
 import { selectDocuments } from './documentQueries.js';
 
 export function listMapPackages(database) {
-  return selectDocuments(database, 'SELECT document FROM map_packages ORDER BY rowid', []);
+  return selectDocuments(database, 'SELECT document FROM map_packages ORDER BY rowid');
 }
 
 export function insertMapPackage(database, mapPackage) {

@@ -17,7 +17,8 @@ export async function readTile(database, { z, x, y }) {
     'SELECT tile_data FROM tiles WHERE zoom_level = ? AND tile_column = ? AND tile_row = ?',
     [z, x, flipTileRow(y, z)],
   );
-  return row?.tile_data?.length > 0 ? row.tile_data : null;
+  const bytes = row?.tile_data;
+  return bytes && bytes.length > 0 ? bytes : null;
 }
 
 /** Seeks from level to level, because DISTINCT would scan every tile of a view. */

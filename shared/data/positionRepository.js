@@ -14,15 +14,16 @@ const COLUMNS_BY_FIELD = {
   path: 'path',
 };
 const FIELDS = Object.keys(COLUMNS_BY_FIELD);
-const SELECT_POSITIONS = `SELECT ${FIELDS.map((field) => `${COLUMNS_BY_FIELD[field]} AS ${field}`)} FROM positions`;
-const REPLACE_POSITIONS = `REPLACE INTO positions (${Object.values(COLUMNS_BY_FIELD)}) VALUES`;
-const ROW_PLACEHOLDERS = `(${FIELDS.map(() => '?')})`;
+const COLUMN_LIST = Object.values(COLUMNS_BY_FIELD).join(', ');
+const SELECT_LIST = FIELDS.map((field) => `${COLUMNS_BY_FIELD[field]} AS ${field}`).join(', ');
+const ROW_PLACEHOLDERS = `(${FIELDS.map(() => '?').join(',')})`;
 const ROWS_PER_STATEMENT = 500;
 
 export async function savePositions(database, positions) {
   for (const rows of chunk(positions, ROWS_PER_STATEMENT)) {
+    const placeholders = rows.map(() => ROW_PLACEHOLDERS).join(',');
     await database.runAsync(
-      `${REPLACE_POSITIONS} ${rows.map(() => ROW_PLACEHOLDERS)}`,
+      `REPLACE INTO positions (${COLUMN_LIST}) VALUES ${placeholders}`,
       rows.flatMap((position) => FIELDS.map((field) => position[field])),
     );
   }
@@ -40,7 +41,8 @@ export async function readRecordedAtById(database, ids) {
 /** `from` and `to` are inclusive bounds on recordedAt. */
 export function listMemberPositions(database, { tripId, memberId, from, to }) {
   return database.getAllAsync(
-    `${SELECT_POSITIONS} WHERE trip_id = ? AND member_id = ? AND recorded_at BETWEEN ? AND ?
+    `SELECT ${SELECT_LIST} FROM positions
+     WHERE trip_id = ? AND member_id = ? AND recorded_at BETWEEN ? AND ?
      ORDER BY recorded_at, id`,
     [tripId, memberId, from, to],
   );

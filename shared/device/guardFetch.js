@@ -41,7 +41,9 @@ export function guardFetch({ shortTimeoutMs, longTimeoutMs }) {
 
   globalThis.fetch = async (resource, options) => {
     const hasOwnSignal = Boolean(options?.signal ?? resource.signal);
-    const response = await (hasOwnSignal ? platformFetch : fetchWithTimeout)(resource, options);
+    const response = hasOwnSignal
+      ? await platformFetch(resource, options)
+      : await fetchWithTimeout(resource, options);
     if (AUTH_URL_PATTERN.test(resource) && response.status > AUTH_REFUSAL_STATUS) {
       throw new TypeError(`The Auth API responded with status ${response.status}`);
     }

@@ -1,5 +1,3 @@
-import maxBy from 'lodash/maxBy.js';
-
 import { isOpenAlert } from './alerts/alertRecord.js';
 import { getAlertTitle, getMemberLabel } from './alerts/alertText.js';
 import { formatCoordinates, formatDateTime, formatDistance, formatTime } from './format.js';
@@ -67,7 +65,8 @@ export function isSosDelivered(sos) {
 /** Returns the later of the alert's own fix and `newestPosition`, or null if neither exists. */
 export function getAlertPosition({ lat, lon, accuracyM, fixRecordedAt }, newestPosition = null) {
   if ([lat, lon, accuracyM, fixRecordedAt].includes(null)) return newestPosition;
-  return maxBy([newestPosition, { lat, lon, accuracyM, recordedAt: fixRecordedAt }], 'recordedAt');
+  if (newestPosition && newestPosition.recordedAt >= fixRecordedAt) return newestPosition;
+  return { lat, lon, accuracyM, recordedAt: fixRecordedAt };
 }
 
 /** The body of the SMS. It states a time rather than an age, because delivery can take hours. */

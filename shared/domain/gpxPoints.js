@@ -11,9 +11,12 @@ const POINT_OR_ELEVATION_PATTERN =
 const LAT_PATTERN = /[\s:]lat\s*=\s*["']?([^"']*)/;
 const LON_PATTERN = /[\s:]lon\s*=\s*["']?([^"']*)/;
 
-/** Returns NaN for blank text. Some exporters write their locale's decimal comma. */
+/** Returns NaN unless `text` is a number, with a decimal point or a decimal comma. */
 function parseDecimal(text) {
-  return Number(text) || (text.trim() === '' ? NaN : Number(text.replace(',', '.')));
+  const value = Number(text);
+  if (value) return value;
+  // `Number` returns 0 for blank text, and NaN for a decimal comma.
+  return text.trim() === '' ? NaN : Number(text.replace(',', '.'));
 }
 
 function parseCoordinate(text, label, maxDeg) {

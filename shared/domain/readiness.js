@@ -8,7 +8,7 @@ export function isLowBattery(level) {
 }
 
 export function isBatteryReady({ level, isCharging }) {
-  return isCharging || level >= READY_BATTERY_LEVEL;
+  return isCharging || (level !== null && level >= READY_BATTERY_LEVEL);
 }
 
 /** Whether positions and alerts stop when the phone is locked. */

@@ -90,9 +90,10 @@ export function reduceRouteProgress(state = INITIAL_STATE, position, { routeInde
   const { lengthM } = routeIndex;
   const { referenceFix } = state;
   const movement = getMovement(referenceFix ?? position, position);
-  const candidates = [false, true].flatMap((isReversed) =>
-    extendCandidates(state.candidates, { isReversed, matches, movement, lengthM }),
-  );
+  const candidates = [
+    ...extendCandidates(state.candidates, { isReversed: false, matches, movement, lengthM }),
+    ...extendCandidates(state.candidates, { isReversed: true, matches, movement, lengthM }),
+  ];
   const bestCandidate = minBy(candidates, 'cost');
   const progressM = clamp(bestCandidate.progressM, 0, lengthM);
   const { isReversed } = bestCandidate;

@@ -1,5 +1,4 @@
 import groupBy from 'lodash/groupBy.js';
-import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { ALERT_TYPES } from '../../functions/contract/schemas.js';
@@ -57,11 +56,10 @@ export function getTeam({ trip, openAlerts, newestByMemberId, tracksByMemberId, 
 
 /** Returns an entry of `getTeam`, or null. A stale one counts only when no teammate is fresh. */
 export function findNearestTeammate(entries, ownMemberId) {
-  const [[self], teammates] = partition(
-    entries.filter(({ position }) => position !== null),
-    ({ memberId }) => memberId === ownMemberId,
-  );
+  const locatedEntries = entries.filter(({ position }) => position !== null);
+  const self = locatedEntries.find(({ memberId }) => memberId === ownMemberId);
   if (!self) return null;
+  const teammates = locatedEntries.filter((entry) => entry !== self);
   const [nearestTeammate = null] = sortBy(teammates, [
     ({ isFresh }) => !isFresh,
     ({ position }) => getDistanceM(self.position, position),

@@ -132,7 +132,7 @@ export function createMemoryBackend({ clock, database, functions }) {
       return {
         trip,
         members: [...members.values()],
-        route: route?.revision > routeRevision ? route : null,
+        route: route && route.revision > routeRevision ? route : null,
       };
     },
     async fetchNewestPositions(tripId, { memberIds, notAfter }) {

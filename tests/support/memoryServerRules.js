@@ -63,8 +63,11 @@ function isNotAfter(timeMs, limitMs) {
 }
 
 function canWriteTrip({ record: { trip }, member, data, nowMs }) {
-  const isValidTime = (key) =>
-    trip[key] === null ? data[key] <= nowMs + CLOCK_TOLERANCE_MS : data[key] === trip[key];
+  function isValidTime(key) {
+    if (trip[key] !== null) return data[key] === trip[key];
+    return data[key] === null || data[key] <= nowMs + CLOCK_TOLERANCE_MS;
+  }
+
   return (
     member.role === 'organizer' &&
     isRevisionCurrent(trip, data) &&

@@ -1,4 +1,3 @@
-import min from 'lodash/min.js';
 import sortBy from 'lodash/sortBy.js';
 
 import { isBeyondGpsError, isUsableFix } from '../fixes.js';
@@ -8,7 +7,8 @@ import { isPastTrip } from '../trip.js';
 
 /** Returns when a past trip ended for this phone, which may have left before the end. */
 export function getFinishedAt({ endedAt, leftAt }) {
-  return min([endedAt, leftAt]);
+  if (endedAt === null || leftAt === null) return endedAt ?? leftAt;
+  return Math.min(endedAt, leftAt);
 }
 
 export function hasHistory(trip) {

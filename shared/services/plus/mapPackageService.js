@@ -17,9 +17,12 @@ import { coalesceTask, logError } from '../tasks.js';
 import { getRouteRevisionsByTripId, isTripCovered } from './mapCoverage.js';
 import { inspectPackageFile, writePackageFile } from './mapPackageFile.js';
 
+/** The `totalBytes` that `mapFiles` reports for a file of unknown size. */
+const UNKNOWN_TOTAL_BYTES = -1;
+
 /**
  * Imports, downloads and deletes map packages, and hands them to `tiles` while the user is paid.
- * A package's row is written last, so a file without one is the rest of an interrupted transfer.
+ * A package's row is written last, so a file without a row is from an interrupted transfer.
  */
 export function createMapPackageService({
   storage,
@@ -80,14 +83,15 @@ export function createMapPackageService({
     } catch (error) {
       await mapFiles.deletePackage(packageId);
       if (transfer.isCancelled) return;
-      store.setState({ transferError: toTransferError(error, url) });
-      throw store.getState().transferError;
+      const transferError = toTransferError(error, url);
+      store.setState({ transferError });
+      throw transferError;
     }
     await loadPackages();
     await publishPackages();
   }
 
-  /** `totalBytes` is -1 while it is unknown. A cancelled transfer resolves and adds nothing. */
+  /** A cancelled transfer resolves and adds nothing. */
   async function addPackage({ fileName, url, totalBytes, writeFile }) {
     if (!entitlement.store.getState().isPaid) {
       throw new UserError('Offline maps need Trailkin Plus.');
@@ -98,14 +102,14 @@ export function createMapPackageService({
       transfer: { fileName, isDownload: Boolean(url), bytesWritten: 0, totalBytes },
       transferError: null,
     });
-    const controller = new AbortController();
     activeTransfer = {
       packageId: random.createUuid(),
       fileName,
       url,
       totalBytes,
       writeFile,
-      controller,
+      controller: new AbortController(),
+      isCancelled: false,
     };
     activeTransfer.promise = runTransfer(activeTransfer);
     try {
@@ -151,7 +155,7 @@ export function createMapPackageService({
     importPackage(pickedFile) {
       return addPackage({
         fileName: pickedFile.name,
-        totalBytes: pickedFile.sizeBytes ?? -1,
+        totalBytes: pickedFile.sizeBytes ?? UNKNOWN_TOTAL_BYTES,
         writeFile: (packageId, options) => mapFiles.copyPackage(packageId, pickedFile, options),
       });
     },
@@ -161,7 +165,7 @@ export function createMapPackageService({
       await addPackage({
         fileName: getUrlFileName(url),
         url,
-        totalBytes: -1,
+        totalBytes: UNKNOWN_TOTAL_BYTES,
         writeFile: (packageId, options) => mapFiles.downloadPackage(packageId, url.href, options),
       });
     },
