@@ -33,7 +33,7 @@ function getVisiblePackages({ packages, zoom }) {
   });
 }
 
-/** Beyond a package's edge the ground is blank, which must not pass for open, dry land. */
+/** Outside a package's bounds the map is blank, which a user could misread as dry land. */
 function isPartlyCovered(viewBounds, packages) {
   const packageBounds = packages
     .filter(hasTerrain)

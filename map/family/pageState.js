@@ -1,4 +1,4 @@
-// What the family page says, as pure functions of the last response and the time.
+// The family page's texts, as pure functions of the last response and the time.
 import {
   formatAge,
   formatCoordinates,
@@ -25,7 +25,7 @@ export function getMembers(view) {
   return labelMembers(view.members).map((member) => ({ ...member, memberId: member.label }));
 }
 
-/** Judged at the time of the response: this page's own outage is not a hiker's silence. */
+/** Uses `view.serverTime`, so that this page's own outage does not make a position stale. */
 function hasNoRecentUpdate({ position }, view) {
   return view.trip.state === 'active' && (!position || isStale(position, view.serverTime));
 }
@@ -50,9 +50,9 @@ export function getSummary({ view, hasConnectionFailure }) {
   if (hasConnectionFailure) {
     return `No connection · ${hikerCount}`;
   }
-  const silentCount = view.members.filter((member) => hasNoRecentUpdate(member, view)).length;
+  const staleMemberCount = view.members.filter((member) => hasNoRecentUpdate(member, view)).length;
   const summary = `${STATE_LABELS[view.trip.state]} · ${hikerCount}`;
-  return silentCount > 0 ? `${summary} · ${silentCount} with no recent update` : summary;
+  return staleMemberCount > 0 ? `${summary} · ${staleMemberCount} with no recent update` : summary;
 }
 
 export function getNotice({ view, hasConnectionFailure }) {

@@ -62,7 +62,7 @@ function isNearestToOwnAnchor({ anchor }, offset, badges) {
   return badges.every((other) => getDistancePx(center, other.anchor) >= minDistancePx);
 }
 
-/** Lays out every badge at one of its sizes, and reports whether each required one found room. */
+/** Lays out every badge at one of its sizes, and reports whether each required one fits. */
 function placeBadges(badges, { viewBox, obstacleBoxes, sizeIndex }) {
   const anchorBoxes = badges
     .filter((badge) => !badge.isPin)
@@ -126,7 +126,7 @@ function placeBadges(badges, { viewBox, obstacleBoxes, sizeIndex }) {
  * - `anchor`, its point
  * - `boxes`, its sizes around that point, largest first. All badges shrink together, and only when
  *   one that is not `isOptional` would have no room.
- * - `isPin`, if it must stand beside its anchor
+ * - `isPin`, if it must be offset from its anchor
  * - `previousOffset`, which it keeps while that is free
  *
  * Returns `{ offset, box }` for each badge, both relative, or null where there is no room.

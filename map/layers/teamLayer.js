@@ -4,7 +4,7 @@ import { describeAlert } from './alertPin.js';
 import { ANCHOR_BOX, layOutBadges, translateBox } from './labelLayout.js';
 import { describeMember } from './memberMarker.js';
 
-/** Returns the members and the alert pins, those that must not be crowded out first. */
+/** Returns the members and the alert pins in descending layout priority. */
 function getBadges(state) {
   const members = state.locatedMembers.map((member) => describeMember(member, state));
   // Only a replay hides later alerts. Live, a teammate's fast clock must not hide their SOS.

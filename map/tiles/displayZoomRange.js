@@ -6,9 +6,9 @@ import { MAX_ZOOM } from '../zoomLevels.js';
  * takes four times the memory of an image.
  */
 const MAX_UNDERZOOM_LEVEL_COUNTS = { pbf: 1, png: 2, jpg: 2, webp: 2 };
-/** Enlarged further, an overview map would pass off a blur as the terrain. */
+/** With more overzoom, an overview map is too blurred to show the terrain. */
 const MAX_OVERVIEW_OVERZOOM_LEVEL_COUNT = 3;
-/** Farther out, a regional package's few tiles would be a patch on the base map. */
+/** Below this level, a regional package covers only a small part of the view. */
 const MIN_REGIONAL_ZOOM = 8;
 
 /** Returns the zoom levels at which the map draws `mapPackage`. */

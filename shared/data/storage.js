@@ -73,7 +73,7 @@ export function createStorage(database) {
   }
 
   /**
-   * For work that must go on with a full disk: a failed write stays in memory and is retried in
+   * For work that must continue with a full disk: a failed write stays in memory and is retried in
    * order. Resolves to whether it is on disk.
    */
   function writeOrDefer(writeRows) {

@@ -81,7 +81,7 @@ async function stopTask() {
 
 export function createLocation() {
   const listeners = new Set();
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   let mode = 'off';
   let foregroundSubscription = null;
 
@@ -113,7 +113,7 @@ export function createLocation() {
   }
 
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') runSerially(renewTask).catch(console.error);
+    if (state === 'active') runExclusive(renewTask).catch(console.error);
   });
 
   return {
@@ -122,8 +122,8 @@ export function createLocation() {
     requestBackgroundPermission: async () =>
       (await Location.requestBackgroundPermissionsAsync()).status,
     startUpdates: ({ isBackground }) =>
-      runSerially(() => setMode(isBackground ? 'background' : 'foreground')),
-    stopUpdates: () => runSerially(() => setMode('off')),
+      runExclusive(() => setMode(isBackground ? 'background' : 'foreground')),
+    stopUpdates: () => runExclusive(() => setMode('off')),
     getCurrentFix: async () => convertToFix(await Location.getCurrentPositionAsync(FIX_OPTIONS)),
 
     async getLastKnownFix() {

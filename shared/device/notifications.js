@@ -69,7 +69,7 @@ function createContent({ title, body, channel, data = {}, canAcknowledge }) {
 
 export function createNotifications() {
   const listeners = new Set();
-  const runSerially = pLimit(1);
+  const runExclusive = pLimit(1);
   // After a failed registration, notifications still appear on the library's fallback channel.
   const registerOnce = once(() => registerWithSystem().catch(console.error));
 
@@ -88,7 +88,7 @@ export function createNotifications() {
   // lets the second one find the alert already acknowledged.
   function deliverResponse(actionIdentifier, data) {
     const action = actionIdentifier === ACKNOWLEDGE_ACTION.identifier ? 'acknowledge' : 'open';
-    return runSerially(() =>
+    return runExclusive(() =>
       Promise.all([...listeners].map((listener) => listener({ action, data }))),
     );
   }

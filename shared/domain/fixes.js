@@ -11,7 +11,7 @@ export function pickFix({ lat, lon, accuracyM, recordedAt }) {
   return { lat, lon, accuracyM, recordedAt };
 }
 
-/** The limit is generous, because without poor fixes a walker under trees looks motionless. */
+/** The limit is high, because without inaccurate fixes a walker under trees looks motionless. */
 export function isUsableFix(fix) {
   return fix.accuracyM <= MAX_USABLE_ACCURACY_M;
 }

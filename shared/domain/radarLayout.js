@@ -71,7 +71,7 @@ function listLabelCandidates({ x, y, labelWidth }) {
   ].map((center) => ({ ...center, width: labelWidth, height: LABEL_HEIGHT }));
 }
 
-/** The captions and the compass button stand in the corners, and this phone's dot at the center. */
+/** The captions and the compass button are in the corners, and this phone's dot at the center. */
 function listReservedBoxes({ width, height }) {
   const x = (width - CORNER_SIZE.width) / 2;
   const y = (height - CORNER_SIZE.height) / 2;

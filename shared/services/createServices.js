@@ -41,7 +41,10 @@ import { createTripNotifier } from './trips/tripNotifier.js';
 import { createTripService } from './trips/tripService.js';
 import { createWatchService } from './watch/watchService.js';
 
-/** Wires the services to each other and to the adapters. `nearby` and `watchLink` are optional. */
+/**
+ * Wires the services to each other and to the adapters. `exportedFiles`, `nearby` and `watchLink`
+ * are optional.
+ */
 export function createServices({
   appState,
   backend,
@@ -85,6 +88,7 @@ export function createServices({
     connection,
     clock,
   });
+  // `receiver` depends on `alertMonitor`, so it is created later and resolved at call time.
   const isAwaitingPositions = (trip) => receiver.isAwaitingPositions(trip);
   const alertMonitor = createAlertMonitor({
     trips,
@@ -288,7 +292,6 @@ export function createServices({
     stop: app.stop,
     runTick: app.runTick,
     retryNow: connection.retryNow,
-    hasNearbyPath: nearby !== undefined,
     alertActions,
     alerts,
     app,

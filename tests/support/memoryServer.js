@@ -14,8 +14,6 @@ export function createMemoryServer({ clock }) {
     createBackend: () => createMemoryBackend({ clock, database, functions }),
     getTrip: (tripId) => database.getRecord(tripId)?.trip ?? null,
     getRoute: (tripId) => database.getRecord(tripId)?.route ?? null,
-    listMembers: (tripId) => [...database.getRecord(tripId).members.values()],
-    listReadiness: (tripId) => [...database.getRecord(tripId).readiness.values()],
     listPositions: (tripId) => [...database.getRecord(tripId).positions.values()],
     listAlertEvents: (tripId) => [...database.getRecord(tripId).alertEvents.values()],
     /** Like commitWrites, but bypasses the rules. For a member or readiness, `id` is the uid. */

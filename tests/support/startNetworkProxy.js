@@ -6,7 +6,7 @@ import pLimit from 'p-limit';
 
 import { SECOND_MS } from '../../functions/contract/time.js';
 
-/** The waits before each retransmission on Linux, which gives up connecting after the last. */
+/** The delays before each retransmission on Linux, which gives up connecting after the last. */
 const RETRANSMISSION_DELAYS_S = [1, 2, 4, 8, 16, 32, 64];
 
 /**
@@ -33,16 +33,16 @@ export async function startNetworkProxy(emulators, { roundTripMs = 0 } = {}) {
   }
 
   function forwardData(source, target) {
-    const runInOrder = pLimit(1);
-    async function transmit(deliver) {
+    const runExclusive = pLimit(1);
+    async function sendOverLink(deliver) {
       await delay(roundTripMs / 2);
-      await runInOrder(async () =>
+      await runExclusive(async () =>
         (await waitForLink()) ? deliver() : closeSockets([source, target]),
       );
     }
     sockets.add(source);
-    source.on('data', (chunk) => transmit(() => target.write(chunk)));
-    source.on('close', () => transmit(() => target.end()));
+    source.on('data', (chunk) => sendOverLink(() => target.write(chunk)));
+    source.on('close', () => sendOverLink(() => target.end()));
     source.on('error', () => source.destroy());
   }
 

@@ -18,7 +18,7 @@ export function createTileService({ mapFiles }) {
       const databasePromise =
         sourceId === BASE_MAP_ID ? mapFiles.openBaseMap() : mapFiles.openPackage(sourceId);
       databasePromisesById.set(sourceId, databasePromise);
-      // The caller receives the rejection. Forgetting it lets the next read try again.
+      // The caller receives the rejection. Evicting the promise lets the next read retry.
       databasePromise.catch(() => databasePromisesById.delete(sourceId));
     }
     return databasePromisesById.get(sourceId);

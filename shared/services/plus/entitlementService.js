@@ -21,7 +21,7 @@ const BILLING_TIMEOUT_MS = 5 * SECOND_MS;
 
 /** Buys through `billing`, lets the server verify the receipt, and caches the server's answer. */
 export function createEntitlementService({ billing, backend, connection, secureStore, clock }) {
-  const runExclusively = pLimit(1);
+  const runExclusive = pLimit(1);
   let record = EMPTY_RECORD;
   let refreshSchedule = { lastAt: 0, intervalMs: 0 };
   const store = createStore(getStatus);
@@ -91,14 +91,14 @@ export function createEntitlementService({ billing, backend, connection, secureS
     }
     // The current receipt tells the server of a renewal or a refund.
     scheduleRefresh(RETRY_INTERVAL_MS);
-    const owned = await pTimeout(billing.getEntitlement(), { milliseconds: BILLING_TIMEOUT_MS });
-    const redeemed = owned && (await redeemReceipt(owned.receipt));
-    await saveVerifiedEntitlement(redeemed ?? document);
+    const purchase = await pTimeout(billing.getEntitlement(), { milliseconds: BILLING_TIMEOUT_MS });
+    const redeemedDocument = purchase && (await redeemReceipt(purchase.receipt));
+    await saveVerifiedEntitlement(redeemedDocument ?? document);
   }
 
   function shouldRefresh() {
     const hasPurchase = record.entitlement !== null || record.purchaseStage !== null;
-    const isIdle = runExclusively.activeCount === 0;
+    const isIdle = runExclusive.activeCount === 0;
     return (
       hasPurchase &&
       isIdle &&
@@ -111,13 +111,13 @@ export function createEntitlementService({ billing, backend, connection, secureS
     // Saved before the store is asked, so a purchase survives the process being killed.
     await saveRecord({ purchaseStage: 'requested' });
     scheduleRefresh(0);
-    const owned = await requestReceipt();
-    if (!owned) {
+    const purchase = await requestReceipt();
+    if (!purchase) {
       return;
     }
     let document;
     try {
-      document = await redeemReceipt(owned.receipt);
+      document = await redeemReceipt(purchase.receipt);
     } catch (error) {
       // The customer has paid, so this is not their error. runTick redeems the receipt later.
       logError(error);
@@ -133,17 +133,17 @@ export function createEntitlementService({ billing, backend, connection, secureS
   return {
     store,
     getProducts: () => billing.getProducts(),
-    refreshEntitlement: () => runExclusively(refreshEntitlement),
+    refreshEntitlement: () => runExclusive(refreshEntitlement),
 
     // An unreadable secure store must not stop the app, and with it SOS, from starting.
     load: () => runIsolated([loadRecord]),
 
     async purchaseProduct(productId) {
-      await runExclusively(acquireEntitlement, () => billing.purchase(productId));
+      await runExclusive(acquireEntitlement, () => billing.purchase(productId));
     },
 
     async restorePurchase() {
-      await runExclusively(acquireEntitlement, () => billing.restore());
+      await runExclusive(acquireEntitlement, () => billing.restore());
       const { isPaid, isAwaitingConnection } = store.getState();
       if (!isPaid && !isAwaitingConnection) {
         throw new UserError('This store account has no active Trailkin Plus purchase.');
@@ -154,12 +154,12 @@ export function createEntitlementService({ billing, backend, connection, secureS
       publishStatus();
       if (shouldRefresh()) {
         // After a failure the entitlement stays as last verified.
-        await runExclusively(refreshEntitlement).catch(logError);
+        await runExclusive(refreshEntitlement).catch(logError);
       }
     },
 
     eraseData: () =>
-      runExclusively(async () => {
+      runExclusive(async () => {
         record = EMPTY_RECORD;
         publishStatus();
         await secureStore.deleteItem(STORAGE_KEY);
