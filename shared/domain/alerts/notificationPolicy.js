@@ -13,7 +13,9 @@ import { findMember, STALE_AFTER_MS } from '../trip.js';
 const BREAK_END_GRACE_MS = 3 * MINUTE_MS;
 
 /** Whether positions that have yet to arrive may resolve `alert`. */
-function mayBeOutdated(alert, { track: { newest, previous, states } }) {
+function mayBeOutdated(alert, { track: { newest, previous, states }, isOwn, ownJoinedAt }) {
+  // A phone that rejoins still holds its teammates' positions from before it left.
+  if (!isOwn && newest.recordedAt < ownJoinedAt) return true;
   const isFromBeforeGap = previous === null && alert.raisedAt < newest.recordedAt;
   const center = alert.type === 'no_movement' ? states.no_movement.center : null;
   const isStillAtCenter = center !== null && !isBeyondGpsError(newest, center);
@@ -48,8 +50,9 @@ function getLostContactMode({ isOwn, previousMode, isOnline, onlineMs, startRece
 }
 
 /**
- * `context` is { trip, track, newestByMemberId, openAlerts, isOwn, previousMode, isOnline, onlineMs,
- * startReceivedAt, now }. `onlineMs` is this phone's total time online since it raised `alert`.
+ * `context` is { trip, track, newestByMemberId, openAlerts, isOwn, ownJoinedAt, previousMode,
+ * isOnline, onlineMs, startReceivedAt, now }. `onlineMs` is this phone's total time online since it
+ * raised `alert`.
  */
 export function getNotificationMode(alert, context) {
   const { track, previousMode } = context;

@@ -11,6 +11,7 @@ import {
 } from '../../domain/alerts/alertNotification.js';
 import { getSosStatusText } from '../../domain/alerts/alertText.js';
 import { getNotificationMode } from '../../domain/alerts/notificationPolicy.js';
+import { findMember } from '../../domain/trip.js';
 import { coalesceTask, runIsolated } from '../tasks.js';
 import { createOnlineTimeCounter } from './onlineTimeCounter.js';
 import { createSoundLimiter } from './soundLimiter.js';
@@ -54,6 +55,7 @@ export function createAlertNotifier(dependencies) {
       track,
       openAlerts,
       isOwn,
+      ownJoinedAt: findMember(trip, settings.getMemberId()).joinedAt,
       previousMode: previous.mode,
       newestByMemberId: positions.store.getState().newestByMemberId,
       isOnline: connection.isOnline(),

@@ -22,7 +22,8 @@ export function createSoundLimiter({ alerts }) {
   /** The alerts' own times decide, because one backlog can hold incidents that are hours apart. */
   function isRepeat(alert) {
     const earlierId = earlierAlertIdByNotificationId.get(getNotificationId(alert));
-    return alert.raisedAt - alerts.findAlert(earlierId)?.resolvedAt <= REPEAT_WINDOW_MS;
+    const gapMs = alert.raisedAt - alerts.findAlert(earlierId)?.resolvedAt;
+    return gapMs >= 0 && gapMs <= REPEAT_WINDOW_MS;
   }
 
   function shouldSound(alert, context) {

@@ -17,16 +17,12 @@ const CHECKPOINT_FORMAT = 1;
 
 function getSettingsKey(trip, route) {
   const { id, noMovementMin, deviationM, routeRevision } = trip;
-  const startedAt = getTrackingStartedAt(trip);
-  return [
-    CHECKPOINT_FORMAT,
-    id,
-    startedAt,
-    noMovementMin,
-    deviationM,
-    routeRevision,
-    route?.lengthM,
-  ].join();
+  return [CHECKPOINT_FORMAT, id, noMovementMin, deviationM, routeRevision, route?.lengthM].join();
+}
+
+/** A rejoin starts a new track. An organizer's `joinedAt` can be later than an offline start. */
+function getTrackStartedAt(trip, { role, joinedAt }) {
+  return Math.max(getTrackingStartedAt(trip), role === 'organizer' ? 0 : joinedAt);
 }
 
 function summarizeTrack({ isMoving, states: { progress } }) {
@@ -43,12 +39,14 @@ function summarizeTrack({ isMoving, states: { progress } }) {
 export function createTrackService({ storage, routes, positions, clock }) {
   const store = createStore(() => ({ tracksByMemberId: {} }));
   const tracksByMemberId = new Map();
+  const settingsKeysByMemberId = new Map();
   let context = null;
 
   function clearTracks() {
     if (context === null) return;
     context = null;
     tracksByMemberId.clear();
+    settingsKeysByMemberId.clear();
     positions.clearNewestPositions();
     store.setState({ tracksByMemberId: {} });
   }
@@ -58,10 +56,8 @@ export function createTrackService({ storage, routes, positions, clock }) {
     const route = await routes.loadRoute(trip.id);
     const settingsKey = getSettingsKey(trip, route);
     if (context?.settingsKey === settingsKey) return;
-    tracksByMemberId.clear();
     context = {
       tripId: trip.id,
-      startedAt: getTrackingStartedAt(trip),
       settingsKey,
       reducerOptions: {
         ...pick(trip, ['noMovementMin', 'deviationM']),
@@ -71,12 +67,21 @@ export function createTrackService({ storage, routes, positions, clock }) {
     };
   }
 
-  async function extendTrack(initialTrack, newPositions) {
-    const { settingsKey, reducerOptions } = context;
+  function getTrackScope(trip, member) {
+    const startedAt = getTrackStartedAt(trip, member);
+    const settingsKey = [context.settingsKey, startedAt].join();
+    return { tripId: trip.id, memberId: member.memberId, startedAt, settingsKey };
+  }
+
+  function hasCurrentTrack({ memberId, settingsKey }) {
+    return settingsKeysByMemberId.get(memberId) === settingsKey;
+  }
+
+  async function extendTrack(initialTrack, newPositions, { settingsKey }) {
     const closedEpisodes = [];
     let track = initialTrack;
     for (const position of newPositions) {
-      const result = reduceTrack(track, position, reducerOptions);
+      const result = reduceTrack(track, position, context.reducerOptions);
       track = result.track;
       closedEpisodes.push(...result.closedEpisodes);
       if (track.positionCount % POSITIONS_PER_CHECKPOINT === 0) {
@@ -88,27 +93,27 @@ export function createTrackService({ storage, routes, positions, clock }) {
   }
 
   /** Storing a position deletes the checkpoints after it, so the latest one is always valid. */
-  async function replayTrack(memberId) {
-    const { tripId, startedAt, settingsKey } = context;
-    const query = { tripId, memberId, settingsKey, to: clock.now() + CLOCK_TOLERANCE_MS };
+  async function replayTrack(scope) {
+    const query = { ...scope, to: clock.now() + CLOCK_TOLERANCE_MS };
     const [checkpoint, laterPositions] = await storage.read(async (database) => {
       const track = await readLatestCheckpoint(database, query);
-      const from = track ? track.newest.recordedAt + 1 : startedAt;
+      const from = track ? track.newest.recordedAt + 1 : scope.startedAt;
       return [track, await listMemberPositions(database, { ...query, from })];
     });
-    return extendTrack(checkpoint ?? EMPTY_TRACK, laterPositions);
+    return extendTrack(checkpoint ?? EMPTY_TRACK, laterPositions, scope);
   }
 
-  async function deriveTrack(memberId, newPositions) {
-    const track = tracksByMemberId.get(memberId);
+  async function deriveTrack(scope, newPositions) {
     // After a restart or a change of thresholds or route, the past is not judged again.
-    if (!track) return { ...(await replayTrack(memberId)), closedEpisodes: [] };
-    const isInOrder = newPositions[0].recordedAt > (track.newest?.recordedAt ?? context.startedAt);
-    return isInOrder ? extendTrack(track, newPositions) : replayTrack(memberId);
+    if (!hasCurrentTrack(scope)) return { ...(await replayTrack(scope)), closedEpisodes: [] };
+    const track = tracksByMemberId.get(scope.memberId);
+    const isInOrder = newPositions[0].recordedAt > (track.newest?.recordedAt ?? scope.startedAt);
+    return isInOrder ? extendTrack(track, newPositions, scope) : replayTrack(scope);
   }
 
-  function publishTrack(memberId, track) {
+  function publishTrack({ memberId, settingsKey }, track) {
     tracksByMemberId.set(memberId, track);
+    settingsKeysByMemberId.set(memberId, settingsKey);
     if (track.newest === null) return;
     positions.setNewestPosition(track.newest);
     const summaries = store.getState().tracksByMemberId;
@@ -126,17 +131,15 @@ export function createTrackService({ storage, routes, positions, clock }) {
     await updateContext(trip);
     const positionsByMemberId = groupBy(newPositions, 'memberId');
     const updates = [];
-    for (const { memberId } of trip.members) {
-      if (tracksByMemberId.has(memberId) && !positionsByMemberId[memberId]) continue;
+    for (const scope of trip.members.map((member) => getTrackScope(trip, member))) {
+      const { memberId } = scope;
+      if (hasCurrentTrack(scope) && !positionsByMemberId[memberId]) continue;
       try {
-        const { track, closedEpisodes } = await deriveTrack(
-          memberId,
-          positionsByMemberId[memberId],
-        );
-        publishTrack(memberId, track);
+        const { track, closedEpisodes } = await deriveTrack(scope, positionsByMemberId[memberId]);
+        publishTrack(scope, track);
         updates.push({ memberId, episodes: [...closedEpisodes, ...track.openEpisodes] });
       } catch (error) {
-        tracksByMemberId.delete(memberId);
+        settingsKeysByMemberId.delete(memberId);
         logError(error);
       }
     }
