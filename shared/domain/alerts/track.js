@@ -75,3 +75,19 @@ export function reduceTrack(track, position, options) {
     closedEpisodes,
   };
 }
+
+/**
+ * Gives `track` the route deviation of `outdatedTrack`, if any, so that positions from before a
+ * change of the route or of `deviationM` do not begin one.
+ */
+export function carryOverDeviation(track, outdatedTrack) {
+  const type = 'route_deviation';
+  return {
+    ...track,
+    states: { ...track.states, [type]: outdatedTrack.states[type] },
+    openEpisodes: [
+      ...track.openEpisodes.filter((episode) => episode.type !== type),
+      ...outdatedTrack.openEpisodes.filter((episode) => episode.type === type),
+    ],
+  };
+}

@@ -49,9 +49,36 @@ describe('route_deviation', () => {
     await ana.services.organizer.editTrip(tripId, {
       settings: createTripSettings({ deviationM: 50 }),
     });
-    await flushPromises();
+    await simulate(MINUTE_MS, { walking: [ben], northM: 100 });
 
     expect(ben.getOpenAlerts()).toMatchObject([{ type: 'route_deviation' }]);
+  });
+
+  describe('after the organizer moves the route 500 m south', () => {
+    const route = createRoute([{ northM: -500 }, { northM: -500, eastM: 5000 }]);
+    const moveRoute = () =>
+      ana.services.organizer.editTrip(tripId, { settings: createTripSettings(), route });
+
+    test('is not raised from earlier positions, even after a restart', async () => {
+      await simulate(2 * MINUTE_MS, { walking: [ben] });
+
+      await moveRoute();
+      await flushPromises();
+      await ana.restart();
+
+      expect(ana.getAlerts()).toEqual([]);
+    });
+
+    test('sounds although an earlier detour was acknowledged', async () => {
+      await simulate(MINUTE_MS, { walking: [ben], northM: 200 });
+      await ana.services.alertActions.acknowledgeAlert(ana.getOpenAlerts()[0].id);
+      await simulate(10 * MINUTE_MS, { walking: [ben] });
+
+      await moveRoute();
+      await simulate(MINUTE_MS, { walking: [ben] });
+
+      expect(ana.getSoundedTitles()).toEqual(['Ben is off route', 'Ben is off route']);
+    });
   });
 
   test('is recorded as resolved when a late backlog shows a finished detour', async () => {

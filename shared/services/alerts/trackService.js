@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { CLOCK_TOLERANCE_MS } from '../../../functions/contract/time.js';
 import { readLatestCheckpoint, saveCheckpoint } from '../../data/checkpointRepository.js';
 import { listMemberPositions } from '../../data/positionRepository.js';
-import { EMPTY_TRACK, reduceTrack } from '../../domain/alerts/track.js';
+import { carryOverDeviation, EMPTY_TRACK, reduceTrack } from '../../domain/alerts/track.js';
 import { createRouteIndex } from '../../domain/routeIndex.js';
 import { getTrackingStartedAt } from '../../domain/trip.js';
 import { logError } from '../tasks.js';
@@ -77,17 +77,18 @@ export function createTrackService({ storage, routes, positions, clock }) {
     return settingsKeysByMemberId.get(memberId) === settingsKey;
   }
 
-  async function extendTrack(initialTrack, newPositions, { settingsKey }) {
+  function writeCheckpoint(track, { settingsKey }) {
+    return storage.writeOrDefer((database) => saveCheckpoint(database, { track, settingsKey }));
+  }
+
+  async function extendTrack(initialTrack, newPositions, scope) {
     const closedEpisodes = [];
     let track = initialTrack;
     for (const position of newPositions) {
       const result = reduceTrack(track, position, context.reducerOptions);
       track = result.track;
       closedEpisodes.push(...result.closedEpisodes);
-      if (track.positionCount % POSITIONS_PER_CHECKPOINT === 0) {
-        const checkpoint = { track, settingsKey };
-        await storage.writeOrDefer((database) => saveCheckpoint(database, checkpoint));
-      }
+      if (track.positionCount % POSITIONS_PER_CHECKPOINT === 0) await writeCheckpoint(track, scope);
     }
     return { track, closedEpisodes };
   }
@@ -103,9 +104,19 @@ export function createTrackService({ storage, routes, positions, clock }) {
     return extendTrack(checkpoint ?? EMPTY_TRACK, laterPositions, scope);
   }
 
+  /** After a restart or a change of thresholds or route, the past is not judged again. */
+  async function rebuildTrack(scope) {
+    const outdatedTrack = tracksByMemberId.get(scope.memberId);
+    let { track } = await replayTrack(scope);
+    if (outdatedTrack && track.states.route_deviation?.isAlerting) {
+      track = carryOverDeviation(track, outdatedTrack);
+      await writeCheckpoint(track, scope);
+    }
+    return { track, closedEpisodes: [] };
+  }
+
   async function deriveTrack(scope, newPositions) {
-    // After a restart or a change of thresholds or route, the past is not judged again.
-    if (!hasCurrentTrack(scope)) return { ...(await replayTrack(scope)), closedEpisodes: [] };
+    if (!hasCurrentTrack(scope)) return rebuildTrack(scope);
     const track = tracksByMemberId.get(scope.memberId);
     const isInOrder = newPositions[0].recordedAt > (track.newest?.recordedAt ?? scope.startedAt);
     return isInOrder ? extendTrack(track, newPositions, scope) : replayTrack(scope);
