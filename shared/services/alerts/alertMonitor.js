@@ -73,8 +73,14 @@ export function createAlertMonitor(dependencies) {
     }
     if (!isLost) return [resolveAlert(openAlert, now)];
     if (openAlert.raisedAt === raisedAt) return [];
-    // A late position that is itself too old moves the alert without ending it.
-    return [{ ...createAlert(trip, memberId, { type, raisedAt, position }), id: openAlert.id }];
+    // A late position that is itself too old moves the alert. If that was announced and the member
+    // has reported since, this is a second incident and needs its own notification.
+    const alert = createAlert(trip, memberId, { type, raisedAt, position });
+    const isNewIncident =
+      position?.recordedAt > openAlert.raisedAt && alertNotifier.isAnnounced(openAlert.id);
+    return isNewIncident
+      ? [resolveAlert(openAlert, position.recordedAt), alert]
+      : [{ ...alert, id: openAlert.id }];
   }
 
   /** New positions concern only their own members. Without any, every member is evaluated. */

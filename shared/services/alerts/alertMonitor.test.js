@@ -160,6 +160,18 @@ describe('lost_contact', () => {
     expect(ana.getOpenAlerts()).toEqual([]);
   });
 
+  test('sounds again for a member who returned and was lost during this phone’s outage', async () => {
+    await simulate(16 * MINUTE_MS, { walking: [ana] });
+    await ana.setIsOnline(false);
+    await simulate(5 * MINUTE_MS, { walking: [ana, ben] });
+    await simulate(16 * MINUTE_MS, { walking: [ana] });
+
+    await ana.setIsOnline(true);
+    await simulate(0.5 * MINUTE_MS, { walking: [ana] });
+
+    expect(ana.getSoundedTitles()).toEqual(['Lost contact with Ben', 'Lost contact with Ben']);
+  });
+
   test('is not raised at a launch before the newest positions are fetched', async () => {
     await simulate(MINUTE_MS, { walking: [ben] });
     ana.services.stop();
