@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../../functions/contract/time.js';
 import { getNotificationId } from '../../domain/alerts/alertNotification.js';
 import { isAtGroupBreak } from '../../domain/breaks.js';
+import { findMember } from '../../domain/trip.js';
 
 const REPEAT_WINDOW_MS = 5 * MINUTE_MS;
 // Longer than the stationary cadence, which spreads the alerts of one cause over that time.
@@ -12,6 +13,13 @@ function getBurstKey(alert, { trip, isOwn, mode, previousMode }) {
   if (alert.type === 'no_movement' && isAtGroupBreak(trip, alert)) return 'groupBreakEnd';
   if (previousMode === 'muted') return 'ownBreakEnd';
   return alert.type === 'lost_contact' && !isOwn ? 'lostContact' : null;
+}
+
+/** An acknowledgement from during an outage or a break says nothing about the time after it. */
+function hasCurrentAcknowledgement({ type, memberId, acknowledgements }, { trip, previousMode }) {
+  if (previousMode === 'grouped') return false;
+  const breakEndsAt = type === 'no_movement' ? findMember(trip, memberId).breakEndsAt : null;
+  return acknowledgements.some(({ createdAt }) => createdAt > (breakEndsAt ?? 0));
 }
 
 /** Silences the notification of an alert that returns at once, and all but the first of a burst. */
@@ -31,9 +39,8 @@ export function createSoundLimiter({ alerts }) {
     if (alert.type === 'sos') return !isOwn;
     const burstSoundedAt = soundedAtByBurstKey.get(getBurstKey(alert, context)) ?? -Infinity;
     if (mode === 'muted' || Math.abs(now - burstSoundedAt) <= BURST_WINDOW_MS) return false;
-    // An acknowledgement from during a break or an outage says nothing about the time after it.
     if (mode === 'escalated' || previousMode === 'muted') return true;
-    return (alert.state === 'active' || previousMode === 'grouped') && !isRepeat(alert);
+    return !hasCurrentAcknowledgement(alert, context) && !isRepeat(alert);
   }
 
   function recordSound(alert, context) {

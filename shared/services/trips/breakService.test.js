@@ -72,6 +72,19 @@ test('an own break that starts after the alert has sounded sounds again at its e
   expect(ana.getSoundedTitles()).toEqual(['Ben is not moving', 'Ben is not moving']);
 });
 
+test('an alert acknowledged during a break sounds on a phone that reconnects after it', async () => {
+  await ben.services.breaks.startBreak(clock.now() + 30 * MINUTE_MS);
+  await simulate(19 * MINUTE_MS, { walking: [ana], standing: [ben] });
+  await ana.setIsOnline(false);
+  await simulate(5 * MINUTE_MS, { walking: [ana], standing: [ben] });
+  await ben.services.alertActions.acknowledgeAlert(ben.getOpenAlerts()[0].id);
+  await simulate(8 * MINUTE_MS, { walking: [ana], standing: [ben] });
+
+  await ana.setIsOnline(true);
+
+  expect(ana.getSoundedTitles()).toEqual(['Ben is not moving']);
+});
+
 describe('a group break', () => {
   const startGroupBreak = () => ana.services.breaks.startGroupBreak(clock.now() + 30 * MINUTE_MS);
 
