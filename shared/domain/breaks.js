@@ -11,14 +11,23 @@ export function isAtGroupBreak({ groupBreak }, position) {
   return groupBreak !== null && getDistanceM(groupBreak, position) <= GROUP_BREAK_RADIUS_M;
 }
 
+function listOtherPositions({ trip, member, newestByMemberId }) {
+  return getCurrentMembers(trip)
+    .filter(({ memberId }) => memberId !== member.memberId)
+    .flatMap(({ memberId }) => newestByMemberId[memberId] ?? []);
+}
+
+/** Whether most members other than `member` are at the group break. */
+export function isGroupAtBreak({ trip, member, newestByMemberId }) {
+  const positions = listOtherPositions({ trip, member, newestByMemberId });
+  return positions.filter((other) => isAtGroupBreak(trip, other)).length > positions.length / 2;
+}
+
 /** Whether `member` is still at the group break after most of the others have walked on. */
 export function isLeftBehind({ trip, member, position, newestByMemberId }) {
   if (!isAtGroupBreak(trip, position)) return false;
-  const otherPositions = getCurrentMembers(trip)
-    .filter(({ memberId }) => memberId !== member.memberId)
-    .flatMap(({ memberId }) => newestByMemberId[memberId] ?? []);
   const [departedPositions, remainingPositions] = partition(
-    otherPositions,
+    listOtherPositions({ trip, member, newestByMemberId }),
     (other) =>
       other.recordedAt > trip.groupBreak.startedAt &&
       getDistanceM(trip.groupBreak, other) > DEPARTED_DISTANCE_M + other.accuracyM,

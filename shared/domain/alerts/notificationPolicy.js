@@ -4,8 +4,9 @@
 // - 'muted': without sound, because the member is on a break.
 // - 'announced': with its own notification. Only the member's own break mutes it again.
 // - 'escalated': with sound, even if acknowledged, because the group has left the member at a break.
+//   It is muted again if the group returns during the break.
 import { MINUTE_MS } from '../../../functions/contract/time.js';
-import { getBreakEndsAt, isLeftBehind } from '../breaks.js';
+import { getBreakEndsAt, isGroupAtBreak, isLeftBehind } from '../breaks.js';
 import { isBeyondGpsError } from '../fixes.js';
 import { findMember, STALE_AFTER_MS } from '../trip.js';
 
@@ -28,7 +29,6 @@ function getNoMovementMode(alert, context) {
   const { recordedAt } = track.newest;
   const judgedAt = Math.max(recordedAt, now - BREAK_END_GRACE_MS);
   if (member.breakEndsAt > judgedAt) return 'muted';
-  if (previousMode === 'escalated') return previousMode;
 
   // Fixes scatter indoors, so the center of the stop decides whether it is at the group break.
   const position = { ...track.newest, ...track.states.no_movement.center };
@@ -36,6 +36,7 @@ function getNoMovementMode(alert, context) {
   // An outage does not end a break: lost contact has its own notification.
   const alerts = openAlerts.filter(({ type }) => type !== 'lost_contact');
   const isOnBreak = getBreakEndsAt({ ...stop, alerts, now: recordedAt }) > judgedAt;
+  if (previousMode === 'escalated' && !(isOnBreak && isGroupAtBreak(stop))) return previousMode;
   if (isOnBreak) return previousMode === 'announced' ? 'announced' : 'muted';
   return isLeftBehind(stop) ? 'escalated' : 'announced';
 }

@@ -48,6 +48,18 @@ describe('a member who stays motionless while the group walks on', () => {
     expect(ana.getSoundedTitles()).toEqual(['Lena is not moving']);
   });
 
+  test('sounds again if the group comes back and leaves once more', async () => {
+    const { lat, lon } = lena.getNewestPosition(lena);
+    await walkWithoutLena();
+    await simulate(2 * MINUTE_MS, { standing: [lena] });
+    await ana.reportFix({ lat, lon });
+    await ben.reportFix({ lat, lon });
+
+    await walkWithoutLena();
+
+    expect(ana.getSoundedTitles()).toEqual(['Lena is not moving', 'Lena is not moving']);
+  });
+
   test('sounds although the alert was acknowledged during the break', async () => {
     const [alert] = ana.getOpenAlerts({ memberId: lena.memberId });
     await ana.services.alertActions.acknowledgeAlert(alert.id);
