@@ -44,6 +44,8 @@ export function createNearbyService(dependencies) {
     if (event.kind === 'sos')
       return alerts.findOpenAlert({ id: event.id, state: 'active' }) !== undefined;
     if (event.kind === 'cancellation') return true;
+    // The end of the trip resolves an SOS only on a phone that has the acknowledgement too.
+    if (alerts.findAlert(event.sosId)?.resolution === 'trip_ended') return true;
     return alerts
       .listOpenAlerts({ tripId: event.tripId })
       .some((alert) => isAcknowledgementOf(event, alert));

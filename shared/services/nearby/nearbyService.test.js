@@ -47,6 +47,18 @@ describe('between two offline phones', () => {
     expect(ben.services.trips.getTrip(tripId).state).toBe('ended');
   });
 
+  test('the end resolves an SOS although its first messages are lost', async () => {
+    await raiseSos();
+    medium.setLossRate(1);
+    await ana.services.organizer.endTrip(tripId);
+    await flushPromises();
+
+    medium.setLossRate(0);
+    await simulate(MINUTE_MS);
+
+    expect(ben.getAlerts({ type: 'sos' })).toMatchObject([{ resolution: 'trip_ended' }]);
+  });
+
   test('a position arrives with path nearby', async () => {
     await ben.reportFix();
 
