@@ -55,7 +55,7 @@ export function createDevSession({ adapters, platform, emulators, authPersistenc
   async function startSimulation() {
     await services.start();
     await walker.start();
-    await hikers.restoreHikers();
+    await hikers.restoreHikers(services.trips.getTrip);
   }
 
   return {

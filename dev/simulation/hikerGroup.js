@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { memberColors } from '../../global/theme.js';
 import { random } from '../../shared/device/random.js';
-import { createEmulatorBackend } from '../createEmulatorBackend.js';
+import { createEmulatorBackend, LOOPBACK_HOST } from '../createEmulatorBackend.js';
 import { persistStore } from '../persistStore.js';
 import { createHiker } from './hiker.js';
 import { createSampleTrip } from './sampleTrip.js';
@@ -13,7 +13,6 @@ const BATTERY_LEVELS = [0.81, 0.64, 0.58, 0.93, 0.72];
 
 // Each hiker's listeners hold a connection open, and an HTTP client allows about six per host.
 // On loopback every *.localhost name counts as another host.
-const LOOPBACK_HOST = '127.0.0.1';
 const MAX_HIKER_COUNT_PER_HOST = 3;
 
 /** Simulated hikers. Each has its own anonymous uid, so the security rules apply to it. */
@@ -63,17 +62,29 @@ export function createHikerGroup({ emulators, authPersistence, storage, clock, n
     persistStore(storage, `${appName}.backend`, backend.store);
     await hiker.walker.emitFix();
 
-    const { joinCode } = hiker.services.trips.getTrip(hiker.tripId);
-    recordStore.setState(({ records }) => ({ records: [...records, { ...record, joinCode }] }));
     store.setState(({ hikers }) => ({ hikers: [...hikers, hiker] }));
     return hiker;
   }
 
+  async function addHiker(walkedM, enterTrip) {
+    const record = createRecord(walkedM);
+    const hiker = await startHiker(record, enterTrip);
+    const { id: tripId, joinCode } = hiker.services.trips.getTrip(hiker.tripId);
+    recordStore.setState(({ records }) => ({
+      records: [...records, { ...record, tripId, joinCode }],
+    }));
+    return hiker;
+  }
+
+  function deleteRecord(memberId) {
+    recordStore.setState(({ records }) => ({
+      records: records.filter(({ profile }) => profile.memberId !== memberId),
+    }));
+  }
+
   async function removeHiker(hiker) {
     store.setState(({ hikers }) => ({ hikers: hikers.filter((other) => other !== hiker) }));
-    recordStore.setState(({ records }) => ({
-      records: records.filter(({ profile }) => profile.memberId !== hiker.memberId),
-    }));
+    deleteRecord(hiker.memberId);
     await hiker.stop();
   }
 
@@ -83,18 +94,21 @@ export function createHikerGroup({ emulators, authPersistence, storage, clock, n
     getHiker: (name) => store.getState().hikers.find(({ profile }) => profile.displayName === name),
 
     addTeammate: ({ joinCode, walkedM }) =>
-      startHiker(createRecord(walkedM), ({ membership }) => membership.joinTrip(joinCode)),
+      addHiker(walkedM, ({ membership }) => membership.joinTrip(joinCode)),
 
     addOrganizer: ({ trailhead, walkedM }) =>
-      startHiker(createRecord(walkedM), (services) => createSampleTrip(services, trailhead)),
+      addHiker(walkedM, (services) => createSampleTrip(services, trailhead)),
 
-    /** Joins each hiker of the previous launch again, and drops those whose trip has ended. */
-    async restoreHikers() {
-      const { records } = recordStore.getState();
-      recordStore.setState({ records: [] });
-      for (const record of records) {
-        const joinTrip = ({ membership }) => membership.joinTrip(record.joinCode);
+    /**
+     * Joins each hiker of the previous launch again, and drops those that the server refuses.
+     * `getTrip(tripId)` supplies the current join code, which changes when a member is removed.
+     */
+    async restoreHikers(getTrip) {
+      for (const record of recordStore.getState().records) {
+        const { joinCode } = getTrip(record.tripId) ?? record;
+        const joinTrip = ({ membership }) => membership.joinTrip(joinCode);
         await startHiker(record, joinTrip).catch((error) => {
+          deleteRecord(record.profile.memberId);
           console.info(`Dropped hiker "${record.profile.displayName}": ${error.message}`);
         });
       }

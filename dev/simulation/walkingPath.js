@@ -7,6 +7,8 @@ import { createRouteIndex, getDistanceToRouteM } from '../../shared/domain/route
 import { splitSegments } from '../../shared/domain/routeSegments.js';
 
 const BEARINGS_DEG = range(0, 360, 15);
+// How much nearer to the route than offsetM an off-route point may be before its bearing changes.
+const OFFSET_TOLERANCE_M = 50;
 
 function convertToPoint([lon, lat]) {
   return { lat, lon: wrapLongitude(lon) };
@@ -18,6 +20,7 @@ export function createWalkingPath(route) {
   const ruler = new CheapRuler(line[0][1], 'meters');
   const lengthM = ruler.lineDistance(line);
   const routeIndex = createRouteIndex(route);
+  let offRouteBearingDeg = null;
 
   function getCoordinates(walkedM) {
     const lapM = walkedM % (2 * lengthM);
@@ -27,13 +30,22 @@ export function createWalkingPath(route) {
   return {
     getPointOnRoute: (walkedM) => convertToPoint(getCoordinates(walkedM)),
 
-    /** Moves `offsetM` in the direction that ends farthest from every part of the route. */
+    /**
+     * Moves `offsetM` on the bearing that ends farthest from every part of the route. Later calls
+     * keep that bearing while they can, so that the track does not alternate between both sides.
+     */
     getPointOffRoute(walkedM, offsetM) {
       const origin = getCoordinates(walkedM);
-      const candidates = BEARINGS_DEG.map((bearingDeg) =>
-        convertToPoint(ruler.destination(origin, offsetM, bearingDeg)),
-      );
-      return maxBy(candidates, (point) => getDistanceToRouteM(routeIndex, point));
+      const getPoint = (bearingDeg) =>
+        convertToPoint(ruler.destination(origin, offsetM, bearingDeg));
+      const getDeviationM = (bearingDeg) => getDistanceToRouteM(routeIndex, getPoint(bearingDeg));
+      if (
+        offRouteBearingDeg === null ||
+        getDeviationM(offRouteBearingDeg) < offsetM - OFFSET_TOLERANCE_M
+      ) {
+        offRouteBearingDeg = maxBy(BEARINGS_DEG, getDeviationM);
+      }
+      return getPoint(offRouteBearingDeg);
     },
   };
 }

@@ -22,3 +22,17 @@ test('leaves the route on the side away from a parallel leg', () => {
 
   expect(getOffset(ORIGIN, point).eastM).toBeCloseTo(-250, 0);
 });
+
+test('stays on one side of the route while that side is clear', () => {
+  const route = createRoute([
+    { northM: 0, eastM: 250 },
+    { northM: 0, eastM: 0 },
+    { northM: 2000, eastM: 0 },
+    { northM: 2000, eastM: -250 },
+  ]);
+  const path = createWalkingPath(route);
+
+  const points = [300, 2020].map((walkedM) => path.getPointOffRoute(walkedM, 250));
+
+  expect(points.map((point) => Math.round(getOffset(ORIGIN, point).eastM))).toEqual([-250, -250]);
+});
