@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
   pane: { flex: 1, overflow: 'hidden' },
   row: { flexDirection: 'row' },
   sidePanel: { width: 360, maxWidth: '45%', borderLeftWidth: 2 },
-  bottomPanel: { height: '45%', borderTopWidth: 2 },
+  bottomPanel: { height: '37%', borderTopWidth: 2 },
 });

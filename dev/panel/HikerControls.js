@@ -9,10 +9,11 @@ import { PanelRow } from './PanelRow.js';
 import { PanelSection } from './PanelSection.js';
 import { PanelText } from './PanelText.js';
 
-export function HikerControls({ hiker, onLeft }) {
+export function HikerControls({ hiker, nearbyRangeM, onLeft }) {
   const { alertActions, membership, organizer } = hiker.services;
   const trip = useStore(hiker.services.trips.store, (state) => state.tripsById[hiker.tripId]);
   const alerts = useStore(hiker.services.alerts.store, (state) => state.alerts);
+  const isReachable = useStore(hiker.backend.store, (state) => state.isReachable);
   if (isPastTrip(trip)) return null;
 
   const isOwn = (alert) => alert.memberId === hiker.memberId;
@@ -36,6 +37,11 @@ export function HikerControls({ hiker, onLeft }) {
       {trip.isOrganizer && <PanelText>Organizer. Join code {trip.joinCode}</PanelText>}
       <MovementChoice walker={hiker.walker} />
       <ConnectionChoice backend={hiker.backend} />
+      {!isReachable && nearbyRangeM > 0 && (
+        <PanelText>
+          Still in contact within {nearbyRangeM} m, unless Phone › Nearby › Range is Off.
+        </PanelText>
+      )}
       <PanelRow>
         {trip.state === 'active' && !ownSos && (
           <PanelButton label="Raise SOS" onPress={alertActions.raiseSos} />

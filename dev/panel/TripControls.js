@@ -11,7 +11,11 @@ import { showToast } from './toast.js';
 
 export function TripControls({ session }) {
   const hikers = useStore(session.hikers.store, (state) => state.hikers);
-  const currentTripId = useStore(session.services.trips.store, (state) => state.currentTripId);
+  const trip = useStore(
+    session.services.trips.store,
+    (state) => state.tripsById[state.currentTripId],
+  );
+  const nearbyRangeM = useStore(session.nearbyMedium.store, (state) => state.rangeM);
 
   async function createInvitation() {
     const joinCode = await session.scenarios.createInvitation();
@@ -25,19 +29,25 @@ export function TripControls({ session }) {
         <ConnectionChoice backend={session.backend} />
       </PanelSection>
       <PanelSection title="Simulated hikers">
-        <PanelText>
-          On the sample trip, Off route raises an alert within a minute. Stopped and No GPS take
-          five minutes.
-        </PanelText>
+        {trip && (
+          <PanelText>
+            On this trip, Off route raises an alert in about 1 min, Stopped in {trip.noMovementMin}{' '}
+            min, and No GPS or Offline in {trip.lostContactMin} min. The organizer sets these times
+            under Edit trip.
+          </PanelText>
+        )}
         <PanelRow>
           <PanelButton label="Add a hiker" onPress={session.scenarios.addHiker} />
-          {!currentTripId && (
-            <PanelButton label="Get invited to a trip" onPress={createInvitation} />
-          )}
+          {!trip && <PanelButton label="Get invited to a trip" onPress={createInvitation} />}
         </PanelRow>
       </PanelSection>
       {hikers.map((hiker) => (
-        <HikerControls key={hiker.memberId} hiker={hiker} onLeft={session.hikers.removeHiker} />
+        <HikerControls
+          key={hiker.memberId}
+          hiker={hiker}
+          nearbyRangeM={nearbyRangeM}
+          onLeft={session.hikers.removeHiker}
+        />
       ))}
     </>
   );
