@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition.js';
-import sortBy from 'lodash/sortBy.js';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { ALERT_TYPES } from '../../functions/contract/schemas.js';
 import { layouts, spacing } from '../../global/theme.js';
 import { isOpenAlert } from '../../shared/domain/alerts/alertRecord.js';
 import { Section } from '../ui/Section.js';
@@ -11,12 +9,13 @@ import { Text } from '../ui/Text.js';
 import { useIsWide } from '../ui/useIsWide.js';
 import { useTabBarInset } from '../ui/useTabBarInset.js';
 import { AlertCard } from './AlertCard.js';
+import { sortBySeverity } from './sortBySeverity.js';
 
 /** Returns the sections of each column. A wide window gives each section a column of its own. */
 function getColumns(alerts, isWide) {
   const [openAlerts, resolvedAlerts] = partition(alerts, isOpenAlert);
   const sections = [
-    { key: 'Active', data: sortBy(openAlerts, ({ type }) => ALERT_TYPES.indexOf(type)) },
+    { key: 'Active', data: sortBySeverity(openAlerts) },
     { key: 'Resolved', data: resolvedAlerts },
   ];
   if (isWide && alerts.length > 0) return sections.map((section) => [section]);

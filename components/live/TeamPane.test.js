@@ -221,3 +221,20 @@ test("Android's back button returns from a member's panel to the team list", asy
 
   expect(screen.getByLabelText('Team list')).toBeOnTheScreen();
 });
+
+test("lists a member's SOS above their newer alerts", async () => {
+  const {
+    phones: [ana, ben],
+    simulate,
+  } = await createGroup();
+  await ben.services.alertActions.raiseSos();
+  await simulate(MINUTE_MS, { walking: [ben], northM: 200 });
+  const sos = ana.getOpenAlerts().find(({ type }) => type === 'sos');
+  await ana.services.alertActions.acknowledgeAlert(sos.id);
+  await renderApp(ana, LIVE);
+
+  await pressButton(/^Ben, /);
+
+  const titles = screen.getAllByText(/^(SOS from Ben|Ben is off route)$/);
+  expect(titles.at(-1)).toHaveTextContent('Ben is off route');
+});

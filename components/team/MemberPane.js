@@ -3,6 +3,7 @@ import { useNow } from '../../global/useNow.js';
 import { isOpenSos } from '../../shared/domain/alertDetails.js';
 import { getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { AlertCard } from '../alerts/AlertCard.js';
+import { sortBySeverity } from '../alerts/sortBySeverity.js';
 import { DetailPane } from '../live/DetailPane.js';
 import { Badge } from '../ui/Badge.js';
 import { Notice } from '../ui/Notice.js';
@@ -52,7 +53,7 @@ export function MemberPane({ trip, team, memberId, focusedAlert, onClose }) {
       )}
       {entry?.position && !entry.isFresh && <Section title="At the last update" />}
       {entry && <FactGrid facts={listMemberFacts(entry, { self: team.self, units, now })} />}
-      {otherAlerts.map((alert) => (
+      {sortBySeverity(otherAlerts).map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
     </DetailPane>
