@@ -1,18 +1,12 @@
 import { MINUTE_MS } from '../../functions/contract/time.js';
-import { offsetPoint } from './geo.js';
+import { createPoint } from '../../tests/support/geoFixtures.js';
 import { getRelativePosition, getTeam } from './teamStatus.js';
 
 const NOW = Date.UTC(2025, 5, 14, 12);
 
-function createPosition({ eastM = 0, ageMin = 0, ...overrides } = {}) {
-  const point = offsetPoint({ lat: 46.6, lon: 8 }, { eastM });
-  return {
-    ...point,
-    accuracyM: 8,
-    battery: 0.8,
-    recordedAt: NOW - ageMin * MINUTE_MS,
-    ...overrides,
-  };
+function createPosition({ ageMin = 0, ...overrides } = {}) {
+  const recordedAt = NOW - ageMin * MINUTE_MS;
+  return createPoint({ accuracyM: 8, battery: 0.8, recordedAt, ...overrides });
 }
 
 /** Builds the input of getTeam. A member is moving and has a fresh position unless overridden. */

@@ -56,8 +56,7 @@ test('keeps the map page and the member panel across a rotation', async () => {
   await createActiveTrip([ana, ben]);
   await ana.openTab('Live');
   await ana.page.getByRole('button', { name: /^Ben,/ }).click();
-  const mapFrame = ana.page.getByTitle('Map').contentFrame();
-  const markerHandle = await mapFrame.getByRole('button', { name: /^Ben,/ }).elementHandle();
+  const markerHandle = await ana.getMap().getByRole('button', { name: /^Ben,/ }).elementHandle();
 
   await ana.page.setViewportSize(LANDSCAPE);
 

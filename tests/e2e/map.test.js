@@ -11,10 +11,6 @@ import { createActiveTrip } from './support/trip.js';
 
 const WATER_RGBA = [0xc3, 0xda, 0xea, 0xff];
 
-function getMap(phone) {
-  return phone.page.frameLocator('iframe[title="Map"]');
-}
-
 async function openOfflineMaps(phone) {
   await phone.unlockPlus();
   await phone.openTab('Settings');
@@ -40,12 +36,9 @@ test('creates a trip from a route drawn near a searched place', async () => {
   await ana.getButton(/^Tromsø/).click();
 
   // 200 px are 333 m at the zoom level and latitude of the search result.
-  await getMap(ana)
-    .getByRole('main')
-    .click({ position: { x: 80, y: 120 } });
-  await getMap(ana)
-    .getByRole('main')
-    .click({ position: { x: 280, y: 120 } });
+  const map = ana.getMap().getByRole('main');
+  await map.click({ position: { x: 80, y: 120 } });
+  await map.click({ position: { x: 280, y: 120 } });
   await ana.getButton('Use this route').click();
   await ana.getButton('Create trip').click();
 
@@ -65,7 +58,7 @@ test('makes no request from the map page', async () => {
   });
 
   await ana.openTab('Live');
-  await expect(getMap(ana).locator('.leaflet-tile-loaded').first()).toBeVisible();
+  await expect(ana.getMap().locator('.leaflet-tile-loaded').first()).toBeVisible();
 
   expect(attempts).toEqual([]);
 });
@@ -94,9 +87,9 @@ test('renders imported raster and vector packages after an offline restart', asy
   await ana.restartApp();
   await ana.openTab('Live');
 
-  await expect(getMap(ana).locator('.raster-tile img').first()).toBeVisible();
+  await expect(ana.getMap().locator('.raster-tile img').first()).toBeVisible();
   await waitUntil(async () => {
-    const pixels = await getMap(ana).locator('canvas').evaluateAll(readFirstPixels);
+    const pixels = await ana.getMap().locator('canvas').evaluateAll(readFirstPixels);
     expect(pixels).toContainEqual(WATER_RGBA);
   });
 });

@@ -8,7 +8,7 @@ import {
   ORIGIN,
   START_MS,
 } from '../support/geoFixtures.js';
-import { openMapPage } from './support/mapPage.js';
+import { getPathLengthPx, openMapPage } from './support/mapPage.js';
 
 const HTML_NAME = `<b>"O'Neil"</b>`;
 
@@ -19,7 +19,7 @@ function createMember(label, position = createPosition()) {
 test.each([
   { width: 390, height: 340 },
   { width: 320, height: 220 },
-])('lets each of twelve members in one spot be selected at $width by $height', async (size) => {
+])('lets each of twelve members at one position be selected at $width by $height', async (size) => {
   const labels = [...'ABCDEFGHIJKL'].map((letter) => `Hiker ${letter}`);
   const map = await openMapPage({ members: labels.map((label) => createMember(label)) });
   await map.page.setViewportSize(size);
@@ -30,7 +30,7 @@ test.each([
   expect(events.map(({ memberId }) => memberId)).toEqual(labels);
 });
 
-test('shows the name and age of each of four members in one spot', async () => {
+test('shows the name and age of each of four members at one position', async () => {
   const members = ['Ana', 'Ben', 'Chloe', 'Dev'].map((label) => createMember(label));
 
   const { page } = await openMapPage({ members, timeMs: START_MS + MINUTE_MS });
@@ -168,9 +168,8 @@ test('draws a replayed track up to timeMs, without its gap', async () => {
     timeMs: createPosition({ elapsedS: 2700 }).recordedAt,
   });
 
-  const sumLengthsPx = (paths) => paths.reduce((sum, path) => sum + path.getTotalLength(), 0);
-  const trackPx = await page.locator('.track-line:not(.is-upcoming)').evaluateAll(sumLengthsPx);
-  const routePx = await page.locator('.route-corridor').evaluateAll(sumLengthsPx);
+  const trackPx = await getPathLengthPx(page.locator('.track-line:not(.is-upcoming)'));
+  const routePx = await getPathLengthPx(page.locator('.route-corridor'));
   expect(trackPx / routePx).toBeCloseTo((600 + 300) / 3000, 1);
 });
 

@@ -5,6 +5,7 @@ import { UnavailableError } from '../../shared/domain/errors.js';
 import { createServerClock } from '../../shared/firebase/createServerClock.js';
 import { createClientTrip } from '../support/createBackendClient.js';
 import { createEmulatorBackend, getEmulatorOptions } from '../support/createEmulatorBackend.js';
+import { createKeyValueStore } from '../support/createKeyValueStore.js';
 import { startNetworkProxy } from '../support/startNetworkProxy.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -83,7 +84,7 @@ test.each([
   '%s corrects the server clock after the device clock is set 3 h ahead',
   async (_, sendRequest) => {
     const trip = await createClientTrip(createBackend, Date.now());
-    const storage = { getItemSync: () => null, setItemSync: () => {} };
+    const storage = createKeyValueStore();
     const clock = createServerClock({ backend: trip.teammate.backend, storage });
     const getRealTime = Date.now;
     jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 3 * HOUR_MS);

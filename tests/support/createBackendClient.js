@@ -1,17 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { createJoinCode } from '../../functions/contract/joinCode.js';
+import { createPositionDocument, createSosDocument, TRIP_SETTINGS } from './serverDocuments.js';
 
-const SETTINGS = {
-  name: 'Ridge loop',
-  plannedStart: 0,
-  noMovementMin: 20,
-  deviationM: 150,
-  lostContactMin: 15,
-  emergencyNote: '',
-};
 const PROFILE = { displayName: 'Ana', color: '#5B3DF5' };
-const FIX = { lat: 46.5, lon: 8, accuracyM: 10 };
 
 /** A member of `tripId` who uses `backend` directly, with no services, and builds valid writes. */
 export async function createBackendClient(backend, tripId) {
@@ -25,13 +17,13 @@ export async function createBackendClient(backend, tripId) {
     uid,
     memberId,
     createTrip: (joinCode = createJoinCode(randomBytes)) =>
-      backend.callFunction('createTrip', { tripId, joinCode, settings: SETTINGS, member }),
+      backend.callFunction('createTrip', { tripId, joinCode, settings: TRIP_SETTINGS, member }),
     joinTrip: (joinCode) => backend.callFunction('joinTrip', { joinCode, member }),
     leaveTrip: (leftAt) => backend.callFunction('leaveTrip', { tripId, leftAt }),
     commitWrites: (...writes) => backend.commitWrites(writes),
     createTripEdit: (fields) =>
       createWrite('trip', {
-        ...SETTINGS,
+        ...TRIP_SETTINGS,
         startedAt: null,
         endedAt: null,
         groupBreak: null,
@@ -40,24 +32,9 @@ export async function createBackendClient(backend, tripId) {
     createMemberEdit: (fields) =>
       createWrite('member', { ...PROFILE, breakEndsAt: null, ...fields }),
     createPosition: (fields) =>
-      createWrite('position', {
-        memberId,
-        ...FIX,
-        battery: null,
-        heartRate: null,
-        steps: null,
-        ...fields,
-      }),
+      createWrite('position', createPositionDocument({ memberId, ...fields })),
     createAlertEvent: (fields) => createWrite('alertEvent', { memberId, createdAt: 0, ...fields }),
-    createSos: (fields) =>
-      createWrite('alertEvent', {
-        memberId,
-        kind: 'sos',
-        createdAt: 0,
-        ...FIX,
-        fixRecordedAt: 0,
-        ...fields,
-      }),
+    createSos: (fields) => createWrite('alertEvent', createSosDocument({ memberId, ...fields })),
   };
 }
 

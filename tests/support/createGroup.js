@@ -1,22 +1,13 @@
 import { createFakeClock } from '../../dev/standIns/clock.js';
-import { HOUR_MS, SECOND_MS } from '../../functions/contract/time.js';
+import { HOUR_MS } from '../../functions/contract/time.js';
 import { createPhone } from './createPhone.js';
 import { flushPromises } from './flushPromises.js';
-import { createRoute, START_MS } from './geoFixtures.js';
+import { DEFAULT_ROUTE, DISTANCE_PER_FIX_M, FIX_INTERVAL_MS, START_MS } from './geoFixtures.js';
 import { createMemoryServer } from './memoryServer.js';
-
-const FIX_INTERVAL_S = 30;
+import { TRIP_SETTINGS } from './serverDocuments.js';
 
 export function createTripSettings(overrides) {
-  return {
-    name: 'Lake loop',
-    plannedStart: START_MS + HOUR_MS,
-    noMovementMin: 20,
-    deviationM: 150,
-    lostContactMin: 15,
-    emergencyNote: 'Mountain rescue 1414',
-    ...overrides,
-  };
+  return { ...TRIP_SETTINGS, plannedStart: START_MS + HOUR_MS, ...overrides };
 }
 
 /**
@@ -27,7 +18,7 @@ export async function createGroup({
   names = ['Ana', 'Ben'],
   isStarted = true,
   settings,
-  route = createRoute([{ eastM: 0 }, { eastM: 40_000 }]),
+  route = DEFAULT_ROUTE,
   getPhoneOptions = () => ({}),
 } = {}) {
   const clock = createFakeClock(START_MS);
@@ -61,10 +52,11 @@ export async function createGroup({
    * `standing` phones one where they are. `northM` moves all of these fixes off the route.
    */
   async function simulate(durationMs, { walking = [], standing = [], northM = 0 } = {}) {
-    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FIX_INTERVAL_S * SECOND_MS) {
-      await clock.advance(FIX_INTERVAL_S * SECOND_MS);
-      for (const phone of walking)
-        eastMByPhone.set(phone, eastMByPhone.get(phone) + FIX_INTERVAL_S);
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += FIX_INTERVAL_MS) {
+      await clock.advance(FIX_INTERVAL_MS);
+      for (const phone of walking) {
+        eastMByPhone.set(phone, eastMByPhone.get(phone) + DISTANCE_PER_FIX_M);
+      }
       for (const phone of [...walking, ...standing]) {
         await phone.reportFix({ eastM: eastMByPhone.get(phone), northM });
       }

@@ -6,6 +6,11 @@ import { flattenSegments, getTotalLengthM } from '../../shared/domain/routeSegme
 export const ORIGIN = { lat: 46.67, lon: 8 };
 export const START_MS = Date.UTC(2026, 5, 13, 8);
 
+// A simulated hiker walks 1 m/s along DEFAULT_ROUTE.
+export const FIX_INTERVAL_MS = 30 * SECOND_MS;
+export const DISTANCE_PER_FIX_M = 30;
+export const DEFAULT_ROUTE = createRoute([{ eastM: 0 }, { eastM: 40_000 }]);
+
 export function createPoint({ northM = 0, eastM = 0, ...otherFields } = {}) {
   return { ...offsetPoint(ORIGIN, { northM, eastM }), ...otherFields };
 }

@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 
 import Database from 'better-sqlite3';
+import range from 'lodash/range.js';
 import vtpbf from 'vt-pbf';
 
 import { flipTileRow, getTileAt } from '../../shared/domain/tileGrid.js';
@@ -29,7 +30,7 @@ export function createVectorTile(layerNames) {
 /** Returns the tile at `point` and those within `radius` tiles of it. */
 export function getTilesAround(point, { zoom, radius = 3 }) {
   const center = getTileAt(point, zoom);
-  const offsets = Array.from({ length: 2 * radius + 1 }, (_, index) => index - radius);
+  const offsets = range(-radius, radius + 1);
   return offsets.flatMap((dx) =>
     offsets.map((dy) => ({ z: zoom, x: center.x + dx, y: center.y + dy })),
   );

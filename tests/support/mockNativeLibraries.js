@@ -1,4 +1,5 @@
 import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
+import { createKeyValueStore } from './createKeyValueStore.js';
 
 const MODULE_NAMES = Platform.select({
   android: [
@@ -12,19 +13,6 @@ const MODULE_NAMES = Platform.select({
   ],
   ios: ['RNCWebViewModule'],
 });
-
-function createKeyValueStore() {
-  const values = new Map();
-  const getItemSync = (key) => values.get(key) ?? null;
-  const setItemSync = (key, value) => values.set(key, value);
-  return {
-    getItemSync,
-    setItemSync,
-    getItem: async (key) => getItemSync(key),
-    setItem: async (key, value) => setItemSync(key, value),
-    removeItem: async (key) => values.delete(key),
-  };
-}
 
 /**
  * Mocks the native libraries of the release entry that jest-expo does not cover. A library for the

@@ -1,4 +1,4 @@
-// Valid documents for tests that talk to the Firestore emulator without a phone.
+// Valid server documents, and the defaults of every other test factory.
 import { READINESS_KEYS } from '../../functions/contract/schemas.js';
 
 export const TRIP_SETTINGS = {

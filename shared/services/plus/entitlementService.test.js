@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/contract/time.js';
 import { createGroup } from '../../../tests/support/createGroup.js';
-import { createPhone } from '../../../tests/support/createPhone.js';
+import { createSinglePhone } from '../../../tests/support/createSinglePhone.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
 import { acceptFakeReceipts } from '../../../tests/support/unlockPlus.js';
 import { RefusedError } from '../../domain/errors.js';
@@ -96,11 +96,7 @@ describe('purchase', () => {
 describe('restore', () => {
   test('unlocks a fresh install with the same store account', async () => {
     await ana.services.entitlement.purchaseProduct('plus_lifetime');
-    const newPhone = await createPhone({
-      clock,
-      backend: server.createBackend(),
-      billing: ana.billing,
-    });
+    const newPhone = await createSinglePhone({ group: { clock, server }, billing: ana.billing });
 
     await newPhone.services.entitlement.restorePurchase();
 

@@ -57,3 +57,10 @@ export async function openMapPage(initialState) {
       ),
   };
 }
+
+/** Resolves to the total length of the SVG paths that `locator` matches. */
+export function getPathLengthPx(locator) {
+  return locator.evaluateAll((paths) =>
+    paths.reduce((totalPx, path) => totalPx + path.getTotalLength(), 0),
+  );
+}

@@ -96,6 +96,7 @@ export async function createPhone({
     /** Unlike `page.getByText`, this skips the covered screens that the navigators keep mounted. */
     getText: (text) =>
       page.getByText(text, { exact: true }).and(page.locator(':not([aria-hidden="true"] *)')),
+    getMap: () => page.getByTitle('Map', { exact: true }).contentFrame(),
     openTab: (name) => page.getByRole('tab', { name }).click(),
     setIsOnline: (isOnline) =>
       evaluate(({ backend }, isReachable) => backend.setIsReachable(isReachable), isOnline),

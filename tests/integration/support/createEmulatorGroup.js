@@ -4,10 +4,8 @@ import { collections, firestore } from '../../../functions/firestore.js';
 import { createEmulatorBackend } from '../../support/createEmulatorBackend.js';
 import { createTripSettings } from '../../support/createGroup.js';
 import { createPhone } from '../../support/createPhone.js';
-import { createRoute } from '../../support/geoFixtures.js';
+import { DEFAULT_ROUTE, FIX_INTERVAL_MS } from '../../support/geoFixtures.js';
 import { waitUntil } from '../../support/waitUntil.js';
-
-const FIX_INTERVAL_S = 30;
 
 const runningPhones = [];
 
@@ -59,8 +57,10 @@ export async function createEmulatorGroup({ names = ['Ana', 'Ben'], getPhoneOpti
 
   const [organizerPhone, ...teammates] = phones;
   const { organizer, trips } = organizerPhone.services;
-  const route = createRoute([{ eastM: 0 }, { eastM: 40_000 }]);
-  const tripId = await organizer.createTrip({ settings: createTripSettings(), route });
+  const tripId = await organizer.createTrip({
+    settings: createTripSettings(),
+    route: DEFAULT_ROUTE,
+  });
   await organizer.startTrip(tripId);
   await waitUntilSent(organizerPhone);
   const { joinCode } = trips.getTrip(tripId);
@@ -77,7 +77,7 @@ export async function createEmulatorGroup({ names = ['Ana', 'Ben'], getPhoneOpti
   /** Every 30 s each of `walkers` reports a fix 30 m further along, `northM` off the route. */
   async function recordWalk(walkers, { fixCount, northM = 0 }) {
     for (let fixIndex = 0; fixIndex < fixCount; fixIndex += 1) {
-      await clock.advance(FIX_INTERVAL_S * SECOND_MS);
+      await clock.advance(FIX_INTERVAL_MS);
       const eastM = (clock.now() - startedAt) / SECOND_MS;
       for (const phone of walkers) await phone.reportFix({ eastM, northM });
     }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import { createFakeNetwork } from '../../../dev/standIns/network.js';
 import { createGroup } from '../../support/createGroup.js';
 import { PHONE_NAMES } from './faultSchedules.js';
@@ -6,7 +7,7 @@ import { PHONE_NAMES } from './faultSchedules.js';
 function createSkewedClock(clock, backend) {
   let skewMs = 0;
   backend.subscribeToServerTime(({ serverTimeMs, maxAgeMs }) => {
-    skewMs = Math.min(Math.max(skewMs, serverTimeMs - clock.now()), maxAgeMs);
+    skewMs = clamp(skewMs, serverTimeMs - clock.now(), maxAgeMs);
   });
   return {
     ...clock,

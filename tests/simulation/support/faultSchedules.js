@@ -15,7 +15,7 @@ function createStepArbitrary(action, weight, values = [null]) {
 export const faultScheduleArbitrary = fc.array(
   fc.oneof(
     createStepArbitrary('advanceMinutes', 10, [0.5, 1, 2, 6]),
-    createStepArbitrary('setBehavior', 4, ['walking', 'standing', 'offRoute', 'silent']),
+    createStepArbitrary('setBehavior', 4, ['walking', 'standing', 'offRoute', 'noFixes']),
     createStepArbitrary('raiseSos', 2),
     createStepArbitrary('cancelSos', 1),
     createStepArbitrary('acknowledgeAlerts', 1),

@@ -1,9 +1,8 @@
-import { MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
+import { MINUTE_MS } from '../../../functions/contract/time.js';
 import { flushPromises } from '../../support/flushPromises.js';
+import { DISTANCE_PER_FIX_M, FIX_INTERVAL_MS } from '../../support/geoFixtures.js';
 import { createFaultGroup } from './createFaultGroup.js';
 
-const FIX_INTERVAL_MS = 30 * SECOND_MS;
-const STEP_LENGTH_M = 30;
 // Longer than the longest backoff of a refused row.
 const RECOVERY_MINUTES = 6;
 
@@ -21,8 +20,8 @@ const DELIVERY_ORDERS = {
 /** Each fix has a unique accuracyM, which identifies it independently of the id it is stored under. */
 async function reportFix(hiker) {
   const { phone, behavior } = hiker;
-  if (behavior === 'silent') return;
-  if (behavior !== 'standing') hiker.eastM += STEP_LENGTH_M;
+  if (behavior === 'noFixes') return;
+  if (behavior !== 'standing') hiker.eastM += DISTANCE_PER_FIX_M;
   hiker.fixCount += 1;
   const accuracyM = 10 + hiker.fixCount / 1000;
   await phone.reportFix({
@@ -33,7 +32,7 @@ async function reportFix(hiker) {
   if (phone.getNewestPosition(phone)?.accuracyM === accuracyM) hiker.recordedFixes.push(accuracyM);
 }
 
-/** What a full disk has refused exists only in memory, and no design lets it survive a kill. */
+/** A deferred write exists only in memory, so it cannot survive a process kill. */
 function canBeKilled(phone) {
   return !phone.services.storage.store.getState().hasWriteFailure;
 }
