@@ -21,13 +21,13 @@ export function createFixRecorder(dependencies) {
 
   /**
    * A fix's timestamp is in device time or, on Android, in satellite time, which needs no offset.
-   * Where the two differ much, the later reading that is not in the future is taken.
+   * Where the two differ much, it is satellite time if it is current or would lie in the future.
    */
   function toServerTime(timestamp) {
     const offsetMs = clock.getOffsetMs();
     if (Math.abs(offsetMs) <= CLOCK_TOLERANCE_MS) return timestamp + offsetMs;
-    const [earlierTime, laterTime] = sortBy([timestamp, timestamp + offsetMs]);
-    return isInFuture(laterTime) ? earlierTime : laterTime;
+    const isCurrent = Math.abs(clock.now() - timestamp) <= CLOCK_TOLERANCE_MS;
+    return isCurrent || isInFuture(timestamp + offsetMs) ? timestamp : timestamp + offsetMs;
   }
 
   function addRecordedAt(fix) {

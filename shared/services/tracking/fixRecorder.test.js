@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '../../../functions/contract/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/contract/time.js';
 import { createGroup } from '../../../tests/support/createGroup.js';
 import { createPoint, START_MS } from '../../../tests/support/geoFixtures.js';
 
@@ -84,4 +84,13 @@ test.each([
   await ana.reportFix({ timestamp: START_MS + 50 * SECOND_MS + leadMs });
 
   expect(getUploadedTimesS()).toEqual([50]);
+});
+
+test('does not mistake a 70-minute-old fix for satellite time when the clock is an hour ahead', async () => {
+  clock.getOffsetMs = () => -HOUR_MS;
+  await clock.advance(71 * MINUTE_MS);
+
+  await ana.reportFix({ timestamp: START_MS + MINUTE_MS + HOUR_MS });
+
+  expect(getUploadedTimesS()).toEqual([60]);
 });
