@@ -10,6 +10,8 @@ import { unlockPlus } from '../tests/support/unlockPlus.js';
 
 jest.useFakeTimers();
 
+const FIRST_FIX_MS = START_MS + 30 * SECOND_MS;
+
 /** Ana and Ben walk for 10 minutes at 1 m/s. Halfway, Ben raises an SOS that Ana acknowledges. */
 async function openReplay(platformOverrides) {
   const { clock, phones, server, simulate, tripId } = await createGroup();
@@ -36,6 +38,12 @@ function getLastMapChanges() {
   return screen.getByTestId('map').props.receivedMessages.at(-1).changes;
 }
 
+test('opens on the first positions instead of an empty map', async () => {
+  await openReplay();
+
+  expect(screen.getAllByText(/^\d+ m of 40.0 km$/)).toHaveLength(2);
+});
+
 test.each([1, 10, 60])('at %d× a frame sends the map only the advanced time', async (speed) => {
   const { advanceClock } = await openReplay();
   await pressByRole('radio', `${speed}×`);
@@ -43,7 +51,7 @@ test.each([1, 10, 60])('at %d× a frame sends the map only the advanced time', a
 
   await advanceClock(2 * SECOND_MS);
 
-  expect(getLastMapChanges()).toEqual({ timeMs: START_MS + speed * 2 * SECOND_MS });
+  expect(getLastMapChanges()).toEqual({ timeMs: FIRST_FIX_MS + speed * 2 * SECOND_MS });
 });
 
 test('Pause holds the time', async () => {
@@ -54,7 +62,7 @@ test('Pause holds the time', async () => {
   await pressButton('Pause');
   await advanceClock(SECOND_MS);
 
-  expect(getLastMapChanges().timeMs).toBe(START_MS + MINUTE_MS);
+  expect(getLastMapChanges().timeMs).toBe(FIRST_FIX_MS + MINUTE_MS);
 });
 
 test('playback holds while the app is in the background', async () => {
@@ -64,7 +72,7 @@ test('playback holds while the app is in the background', async () => {
   await runInAct(() => ana.appState.setIsForeground(false));
   await advanceClock(SECOND_MS);
 
-  expect(getLastMapChanges().timeMs).toBe(START_MS);
+  expect(getLastMapChanges().timeMs).toBe(FIRST_FIX_MS);
 });
 
 test('Play starts over after playback has reached the end', async () => {
