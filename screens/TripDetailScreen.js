@@ -37,6 +37,8 @@ export function TripDetailScreen({ navigation, route }) {
 
   return (
     <Screen
+      // Resets the scroll offset, so that the notices about a leave or an end are in view.
+      key={isPast ? 'past' : 'open'}
       title={trip.name}
       subtitle={joinDetails(
         formatTripTime(trip, clock.now()),

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR_MS } from '../functions/contract/time.js';
 import { createGroup, createTripSettings } from '../tests/support/createGroup.js';
 import { createSinglePhone } from '../tests/support/createSinglePhone.js';
+import { flushPromises } from '../tests/support/flushPromises.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { renderTripScreen } from '../tests/support/renderTripScreen.js';
 import { pressButton, runInAct } from '../tests/support/screenActions.js';
@@ -79,6 +80,21 @@ describe('a teammate', () => {
 
     expect(ben.location.getMode()).toBe('off');
     expect(screen.getByText('Your team does not know yet that you left')).toBeOnTheScreen();
+  });
+
+  test("is warned of a teammate's open SOS before leaving", async () => {
+    const {
+      phones: [ana, ben],
+      tripId,
+    } = await createGroup();
+    const sosId = await ana.services.alertActions.raiseSos();
+    await flushPromises();
+    await ben.services.alertActions.acknowledgeAlert(sosId);
+    await renderApp(ben, { routeName: 'TripDetail', params: { tripId } });
+
+    await pressButton(/Leave trip/);
+
+    expect(screen.getByText('Open SOS: Ana')).toBeOnTheScreen();
   });
 
   test('can join again after leaving', async () => {

@@ -1,7 +1,10 @@
 import { useServices } from '../../global/servicesContext.js';
+import { useMemberStatuses } from '../members/useMemberStatuses.js';
 import { useConfirmedAction } from '../trips/useConfirmedAction.js';
 import { ConfirmPanel } from '../ui/ConfirmPanel.js';
 import { ListRow } from '../ui/ListRow.js';
+import { Notice } from '../ui/Notice.js';
+import { getLeaveWarning } from './tripWarnings.js';
 
 const CANCEL_TEXTS = {
   title: 'Cancel this trip?',
@@ -23,6 +26,7 @@ export function ExitTripRow({ trip }) {
   const exit = useConfirmedAction(() =>
     trip.isOrganizer ? organizer.endTrip(trip.id) : membership.leaveTrip(trip.id),
   );
+  const warning = getLeaveWarning(useMemberStatuses(trip));
 
   return (
     <>
@@ -38,7 +42,9 @@ export function ExitTripRow({ trip }) {
         {...exit.panelProps}
         {...(trip.isOrganizer ? CANCEL_TEXTS : LEAVE_TEXTS)}
         isDestructive
-      />
+      >
+        {warning && <Notice {...warning} />}
+      </ConfirmPanel>
     </>
   );
 }

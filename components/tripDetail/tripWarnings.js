@@ -61,8 +61,19 @@ export function getStartWarnings({ trip, statuses, isOffline, now }) {
   ].filter(Boolean);
 }
 
-export function getEndWarnings({ statuses, isOffline }) {
+function getSosWarning(statuses, message) {
   const sosStatuses = statuses.filter(({ alerts }) => alerts.some(({ type }) => type === 'sos'));
+  if (sosStatuses.length === 0) return null;
+  return { tone: 'danger', title: `Open SOS: ${formatNames(sosStatuses)}`, message };
+}
+
+/** Omits the member's own SOS, with which `leaveTrip` rejects. */
+export function getLeaveWarning(statuses) {
+  const teammateStatuses = statuses.filter(({ isSelf }) => !isSelf);
+  return getSosWarning(teammateStatuses, 'If you leave, you no longer see where they are.');
+}
+
+export function getEndWarnings({ statuses, isOffline }) {
   const staleStatuses = statuses.filter(({ isSelf, contact }) => !isSelf && !contact?.isSharing);
   const alertTitles = statuses.flatMap(({ member, isSelf, alerts }) =>
     alerts
@@ -71,11 +82,7 @@ export function getEndWarnings({ statuses, isOffline }) {
   );
 
   return [
-    sosStatuses.length > 0 && {
-      tone: 'danger',
-      title: `Open SOS: ${formatNames(sosStatuses)}`,
-      message: 'Ending the trip closes it on every phone.',
-    },
+    getSosWarning(statuses, 'Ending the trip closes it on every phone.'),
     alertTitles.length > 0 && {
       title: formatCount(alertTitles.length, 'open alert'),
       message: alertTitles.join('\n'),
