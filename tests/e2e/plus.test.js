@@ -30,16 +30,22 @@ test('Offline maps shows the paywall to an unpaid member of an active trip', asy
   await expect(phone.getButton(/^Subscribe/)).toBeVisible();
 });
 
-test('buying lifetime unlocks every paid feature, and so does Restore on a fresh install', async () => {
+test('buying lifetime unlocks every paid feature', async () => {
   const phone = await createPhone({ displayName: 'Ana' });
   await openPaywall(phone);
   await phone.page.getByRole('radio', { name: 'Lifetime' }).click();
   await phone.getButton(/^Buy lifetime/).click();
   await phone.getButton('Done').click();
-  await expectFeaturesToOpen(phone);
 
+  await expectFeaturesToOpen(phone);
+});
+
+test('Restore unlocks every paid feature on a fresh install', async () => {
+  const phone = await createPhone({ displayName: 'Ana' });
+  await phone.unlockPlus();
   const freshInstall = await phone.reinstallApp();
   await openPaywall(freshInstall);
+
   await freshInstall.getButton('Restore').click();
   await freshInstall.getButton('Done').click();
   await expectFeaturesToOpen(freshInstall);

@@ -50,7 +50,13 @@ describe('after a position dated 24 hours ahead', () => {
     expect(ben.getNewestPosition(ana).recordedAt).toBe(clock.now());
   });
 
-  test('the marker follows five valid positions, and lost_contact counts from the fifth', async () => {
+  test('the marker follows five valid positions', async () => {
+    await recordWalk([ana], { fixCount: 5 });
+
+    await waitUntil(() => expect(ben.getNewestPosition(ana).recordedAt).toBe(clock.now()));
+  });
+
+  test('lost_contact counts from the last of five valid positions', async () => {
     await recordWalk([ana], { fixCount: 5 });
     const fixRecordedAt = clock.now();
     await waitUntil(() => expect(ben.getNewestPosition(ana).recordedAt).toBe(fixRecordedAt));

@@ -62,22 +62,22 @@ beforeAll(async () => {
   }
 }, 5 * MINUTE_MS);
 
-const listSounds = () => notifications.filter(({ channel }) => channel !== 'silent');
+const listAudibleNotifications = () => notifications.filter(({ channel }) => channel !== 'silent');
 const getNames = (entries) => entries.map(({ name }) => name).sort();
 
-test('the wrong turn sounds once on every phone', () => {
-  const sounds = listSounds().filter(({ title }) => /off route/.test(title));
+test('route_deviation causes one audible notification on every phone', () => {
+  const matches = listAudibleNotifications().filter(({ title }) => /off route/.test(title));
 
-  expect(getNames(sounds)).toEqual(NAMES);
+  expect(getNames(matches)).toEqual(NAMES);
 });
 
-test('the injury sounds once on every phone that is still in the trip', () => {
-  const sounds = listSounds().filter(({ title }) => /not mov/.test(title));
+test('no_movement causes one audible notification on every phone still in the trip', () => {
+  const matches = listAudibleNotifications().filter(({ title }) => /not mov/.test(title));
 
-  expect(getNames(sounds)).toEqual(NAMES.filter((name) => name !== DRIVE_HOME.name));
+  expect(getNames(matches)).toEqual(NAMES.filter((name) => name !== DRIVE_HOME.name));
 });
 
-test('lunch lists a no-movement alert for every member', () => {
+test('the group break lists a no_movement alert for every member', () => {
   const lunchAlerts = getPhone('Ana')
     .getAlerts({ type: 'no_movement' })
     .filter(({ raisedAt }) => isDuring(LUNCH, (raisedAt - START_MS) / MINUTE_MS));
@@ -85,13 +85,15 @@ test('lunch lists a no-movement alert for every member', () => {
   expect(lunchAlerts).toHaveLength(NAMES.length);
 });
 
-test('lunch makes no sound', () => {
+test('the group break causes no audible notification', () => {
   const lunchAndAfter = { fromMin: LUNCH.fromMin, toMin: OUTAGE.fromMin };
 
-  expect(listSounds().filter(({ minute }) => isDuring(lunchAndAfter, minute))).toEqual([]);
+  expect(
+    listAudibleNotifications().filter(({ minute }) => isDuring(lunchAndAfter, minute)),
+  ).toEqual([]);
 });
 
-test('the outage makes one notification per phone', () => {
+test('the outage causes one notification per phone', () => {
   const outageAndAfter = { fromMin: OUTAGE.fromMin, toMin: DRIVE_HOME.fromMin };
 
   expect(getNames(notifications.filter(({ minute }) => isDuring(outageAndAfter, minute)))).toEqual(
@@ -99,7 +101,7 @@ test('the outage makes one notification per phone', () => {
   );
 });
 
-test('nothing of the drive home is stored on the phone or the server', async () => {
+test('no position recorded after leaving is stored on the phone or the server', async () => {
   const driver = getPhone(DRIVE_HOME.name);
   const storedPositions = [
     ...(await driver.listStoredPositions()),
@@ -111,10 +113,10 @@ test('nothing of the drive home is stored on the phone or the server', async () 
   expect(lastRecordedAt).toBe(START_MS + (DRIVE_HOME.fromMin - STEP_MIN) * MINUTE_MS);
 });
 
-test('no phone sounds more than 5 times all day', () => {
-  const soundCounts = NAMES.map(
-    (name) => listSounds().filter((sound) => sound.name === name).length,
+test('no phone has more than 5 audible notifications in 8 hours', () => {
+  const notificationCounts = NAMES.map(
+    (name) => listAudibleNotifications().filter((entry) => entry.name === name).length,
   );
 
-  expect(Math.max(...soundCounts)).toBeLessThanOrEqual(5);
+  expect(Math.max(...notificationCounts)).toBeLessThanOrEqual(5);
 });
