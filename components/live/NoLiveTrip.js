@@ -6,10 +6,11 @@ import { useServiceState } from '../../global/servicesContext.js';
 import { radii } from '../../global/theme.js';
 import { useNow } from '../../global/useNow.js';
 import { formatDateTime } from '../../shared/domain/format.js';
-import { isPastTrip } from '../../shared/domain/trip.js';
+import { isPastTrip, isRecentTrip } from '../../shared/domain/trip.js';
 import { SosBanner } from '../sos/SosBanner.js';
 import { Button } from '../ui/Button.js';
 import { EmptyState } from '../ui/EmptyState.js';
+import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 
 function getMessage(nextTrip) {
@@ -29,15 +30,25 @@ export function NoLiveTrip() {
   const now = useNow();
   const tripsById = useServiceState('trips', (state) => state.tripsById);
 
-  const openTrips = Object.values(tripsById).filter((trip) => !isPastTrip(trip));
+  const trips = Object.values(tripsById);
+  const openTrips = trips.filter((trip) => !isPastTrip(trip));
   const nextTrip = minBy(openTrips, ({ plannedStart }) => Math.abs(plannedStart - now));
+  const revokedTrip = trips.findLast((trip) => trip.isRemoved && isRecentTrip(trip, now));
+  const isTripUnderWay = nextTrip?.state === 'active' || revokedTrip?.state === 'active';
 
   return (
     <Screen isFullWidth title="Live" subtitle="Your position is not being shared">
       <SosBanner style={styles.sosBanner} />
+      {revokedTrip && (
+        <Notice
+          tone="warning"
+          title={`You were removed from “${revokedTrip.name}”`}
+          message="Your position and your SOS no longer reach that team."
+        />
+      )}
       <EmptyState
         icon="radar"
-        title={nextTrip?.state === 'active' ? 'You are not on a trip' : 'No trip is under way'}
+        title={isTripUnderWay ? 'You are not on a trip' : 'No trip is under way'}
         message={getMessage(nextTrip)}
       >
         {nextTrip ? (
