@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import clamp from 'lodash/clamp.js';
 import { useCallback, useEffect, useState } from 'react';
 
-import { MINUTE_MS } from '../../functions/contract/time.js';
+import { SECOND_MS } from '../../functions/contract/time.js';
 import { useServices, useServiceState } from '../../global/servicesContext.js';
 
 const FRAME_INTERVAL_MS = 100;
 const DEFAULT_SPEED = 60;
-const MAX_FIRST_FIX_DELAY_MS = MINUTE_MS;
+const MAX_FIRST_FIX_DELAY_MS = 30 * SECOND_MS;
 
 /** Skips the phones' wait for their first fix, because the map has no marker at `startAt`. */
 function getInitialTimeMs(startAt, tracks) {
