@@ -1,14 +1,19 @@
 import { useNow } from '../../global/useNow.js';
 import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { Notice } from '../ui/Notice.js';
-import { OwnBreakNotice } from './OwnBreakNotice.js';
 
 /** Shows this member's break, or else a group break that covers only other members. */
-export function BreakNotice({ trip, team: { self, teammates } }) {
-  const { groupBreak } = trip;
+export function BreakNotice({ trip: { groupBreak }, team: { self, teammates } }) {
   const now = useNow();
 
-  if (self.breakEndsAt !== null) return <OwnBreakNotice trip={trip} self={self} />;
+  if (self.breakEndsAt !== null) {
+    return (
+      <Notice
+        icon="coffee-outline"
+        title={`On a break until ${formatTimeOrDateTime(self.breakEndsAt, now)}`}
+      />
+    );
+  }
 
   const isGroupOnBreak = teammates.some(({ breakEndsAt }) => breakEndsAt === groupBreak?.endsAt);
   if (!isGroupOnBreak) return null;
