@@ -82,12 +82,14 @@ export function createOutboxSender({
 
   // A row postponed during a flush waits for the next, so slow failures cannot starve other rows.
   function readDueRows(query) {
+    // If the clock is set back during a flush, `flushStartedAt` would make every row due at once.
+    const dueAt = Math.min(flushStartedAt, clock.now());
     return storage.read((database) =>
       listDueRows(database, {
         ...query,
-        dueAt: flushStartedAt,
+        dueAt,
         now: clock.now(),
-        skippedSequences: outbox.listSkippedSequences(flushStartedAt),
+        skippedSequences: outbox.listSkippedSequences(dueAt),
       }),
     );
   }

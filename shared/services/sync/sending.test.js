@@ -115,6 +115,18 @@ test('a refused position that was queued just after the end is dropped', async (
   expect(ben.services.outbox.store.getState().pendingCount).toBe(0);
 });
 
+test('a failed row keeps its backoff if the clock is set back during the flush', async () => {
+  await clock.advance(MINUTE_MS);
+  const commitSpy = jest.spyOn(ana.backend, 'commitWrites').mockImplementationOnce(async () => {
+    clock.setTime(clock.now() - 30 * SECOND_MS);
+    throw TIMEOUT_ERROR;
+  });
+
+  await ana.reportFix();
+
+  expect(commitSpy).toHaveBeenCalledTimes(1);
+});
+
 test('a failed write changes the status to offline', async () => {
   await ana.setIsOnline(false);
 
