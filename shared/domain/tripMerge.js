@@ -35,7 +35,7 @@ export function hasValidTimes({ state, startedAt, endedAt }, now) {
     active: startedAt !== null && endedAt === null,
     ended: endedAt !== null,
   };
-  return matchesState[state] && Math.max(startedAt, endedAt) <= now + CLOCK_TOLERANCE_MS;
+  return matchesState[state] && Math.max(startedAt ?? 0, endedAt ?? 0) <= now + CLOCK_TOLERANCE_MS;
 }
 
 /** The higher revision wins, except that `state` only moves forward and its times are set once. */
@@ -92,9 +92,8 @@ export function mergeMemberEdits(trip, rawDocuments) {
   const documentsByMemberId = keyBy(parseDocuments(memberSchema, rawDocuments), 'memberId');
   const members = trip.members.map((member) => {
     const document = documentsByMemberId[member.memberId];
-    return document?.revision > member.revision
-      ? { ...member, ...getMemberEdit(document) }
-      : member;
+    const isNewer = document !== undefined && document.revision > member.revision;
+    return isNewer ? { ...member, ...getMemberEdit(document) } : member;
   });
   return { members };
 }

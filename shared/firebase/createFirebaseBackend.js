@@ -13,12 +13,12 @@ import { createSession } from './session.js';
 import { toDocument } from './snapshots.js';
 import { createWrites } from './writes.js';
 
-const DEFAULT_FUNCTIONS_REGION = 'us-central1';
+const FUNCTIONS_REGION = 'us-central1';
 
 /**
  * Creates the backend adapter that docs/sync.md describes.
  *
- * - `config`: `{ apiKey, projectId, appId, functionsRegion }`.
+ * - `config`: `{ apiKey, projectId, appId }`.
  * - `persistence`: where firebase/auth keeps the anonymous user.
  * - `appName`: distinguishes the instances in one process, and is part of the stored user's key.
  * - `emulators`: `{ host, ports: { auth, firestore, functions } }`, in place of the hosted services.
@@ -29,10 +29,9 @@ export function createFirebaseBackend({
   appName,
   emulators,
 }) {
-  const { functionsRegion = DEFAULT_FUNCTIONS_REGION, ...options } = config;
-  const app = initializeApp(options, appName);
+  const app = initializeApp(config, appName);
   const auth = initializeAuth(app, { persistence });
-  const functions = getFunctions(app, functionsRegion);
+  const functions = getFunctions(app, FUNCTIONS_REGION);
   const liteFirestore = lite.getFirestore(app);
   const fullFirestore = full.initializeFirestore(app, {
     localCache: full.memoryLocalCache({ garbageCollector: full.memoryEagerGarbageCollector() }),
@@ -41,14 +40,14 @@ export function createFirebaseBackend({
   lite.setLogLevel('silent');
   full.setLogLevel('silent');
 
-  let functionsUrl = `https://${functionsRegion}-${options.projectId}.cloudfunctions.net`;
+  let functionsUrl = `https://${FUNCTIONS_REGION}-${config.projectId}.cloudfunctions.net`;
   if (emulators) {
     const { host, ports } = emulators;
     connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
     connectFunctionsEmulator(functions, host, ports.functions);
     lite.connectFirestoreEmulator(liteFirestore, host, ports.firestore);
     full.connectFirestoreEmulator(fullFirestore, host, ports.firestore);
-    functionsUrl = `http://${host}:${ports.functions}/${options.projectId}/${functionsRegion}`;
+    functionsUrl = `http://${host}:${ports.functions}/${config.projectId}/${FUNCTIONS_REGION}`;
   }
 
   const session = createSession(auth);

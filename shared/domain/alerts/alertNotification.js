@@ -18,7 +18,7 @@ export function getNotificationId({ id, tripId, type, memberId }) {
   return type === 'sos' ? `sos:${id}` : `${type}:${tripId}:${memberId}`;
 }
 
-function getAlertPosition(alert) {
+function convertToPosition(alert) {
   return alert.lat === null ? null : { ...alert, recordedAt: alert.fixRecordedAt };
 }
 
@@ -37,7 +37,7 @@ export function createAlertNotification(alert, { trip, isOwn, isSilent, ownPosit
     title: getAlertTitle(alert, { memberLabel: getMemberLabel(trip, alert.memberId), isOwn }),
     body: isOwn
       ? getOwnBody(alert, trip)
-      : describeTeammatePosition({ position: getAlertPosition(alert), ownPosition, units, now }),
+      : describeTeammatePosition({ position: convertToPosition(alert), ownPosition, units, now }),
     data: { tripId: trip.id, alertId: alert.id },
     canAcknowledge: !(isSos && isOwn),
   };

@@ -28,14 +28,15 @@ function getNoMovementMode(alert, context) {
   const member = findMember(trip, alert.memberId);
   const { recordedAt } = track.newest;
   const judgedAt = Math.max(recordedAt, now - BREAK_END_GRACE_MS);
-  if (member.breakEndsAt > judgedAt) return 'muted';
+  const isRunning = (breakEndsAt) => breakEndsAt !== null && breakEndsAt > judgedAt;
+  if (isRunning(member.breakEndsAt)) return 'muted';
 
   // Fixes scatter indoors, so the center of the stop decides whether it is at the group break.
   const position = { ...track.newest, ...track.states.no_movement.center };
   const stop = { trip, member, position, newestByMemberId };
   // An outage does not end a break: lost contact has its own notification.
   const alerts = openAlerts.filter(({ type }) => type !== 'lost_contact');
-  const isOnBreak = getBreakEndsAt({ ...stop, alerts, now: recordedAt }) > judgedAt;
+  const isOnBreak = isRunning(getBreakEndsAt({ ...stop, alerts, now: recordedAt }));
   if (previousMode === 'escalated' && !(isOnBreak && isGroupAtBreak(stop))) return previousMode;
   if (isOnBreak) return previousMode === 'announced' ? 'announced' : 'muted';
   return isLeftBehind(stop) ? 'escalated' : 'announced';

@@ -78,7 +78,7 @@ export function createAlertEventService({ storage, outbox, trips, settings, cloc
       const createdAt = Math.min(document.createdAt, arrivedAt);
       return { ...document, tripId, createdAt, receivedAt, arrivedAt, sentAtByPath: {} };
     }
-    const isKnownDelivery = receivedAt !== null && receivedAt <= knownEvent.receivedAt;
+    const isKnownDelivery = receivedAt !== null && receivedAt <= (knownEvent.receivedAt ?? 0);
     if (isKnownDelivery || knownEvent.kind !== 'sos') return knownEvent;
     return { ...knownEvent, receivedAt: receivedAt ?? knownEvent.receivedAt, arrivedAt };
   }

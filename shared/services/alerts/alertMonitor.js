@@ -77,7 +77,9 @@ export function createAlertMonitor(dependencies) {
     // has reported since, this is a second incident and needs its own notification.
     const alert = createAlert(trip, memberId, { type, raisedAt, position });
     const isNewIncident =
-      position?.recordedAt > openAlert.raisedAt && alertNotifier.isAnnounced(openAlert.id);
+      position !== undefined &&
+      position.recordedAt > openAlert.raisedAt &&
+      alertNotifier.isAnnounced(openAlert.id);
     return isNewIncident
       ? [resolveAlert(openAlert, position.recordedAt), alert]
       : [{ ...alert, id: openAlert.id }];

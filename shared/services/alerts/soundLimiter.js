@@ -30,7 +30,9 @@ export function createSoundLimiter({ alerts }) {
   /** The alerts' own times decide, because one backlog can hold incidents that are hours apart. */
   function isRepeat(alert) {
     const earlierId = earlierAlertIdByNotificationId.get(getNotificationId(alert));
-    const gapMs = alert.raisedAt - alerts.findAlert(earlierId)?.resolvedAt;
+    const resolvedAt = alerts.findAlert(earlierId)?.resolvedAt ?? null;
+    if (resolvedAt === null) return false;
+    const gapMs = alert.raisedAt - resolvedAt;
     return gapMs >= 0 && gapMs <= REPEAT_WINDOW_MS;
   }
 

@@ -40,7 +40,7 @@ export function createNearbyService(dependencies) {
     linkedTripId = tripId;
   }
 
-  function isWorthRepeating(event) {
+  function shouldRepeatEvent(event) {
     if (event.kind === 'sos')
       return alerts.findOpenAlert({ id: event.id, state: 'active' }) !== undefined;
     if (event.kind === 'cancellation') return true;
@@ -55,7 +55,7 @@ export function createNearbyService(dependencies) {
     const memberId = settings.getMemberId();
     const position = positions.getNewestPosition(memberId);
     const events = alertEvents.listEvents(trip.id).filter((event) => event.memberId === memberId);
-    const messages = events.filter(isWorthRepeating).map(createAlertEventRow);
+    const messages = events.filter(shouldRepeatEvent).map(createAlertEventRow);
     if (trip.isOrganizer && trip.state !== 'draft') messages.push(createTripRow(trip));
     if (trip.state === 'active' && position?.tripId === trip.id)
       messages.push(createPositionRow(position));

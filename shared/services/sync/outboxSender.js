@@ -103,7 +103,7 @@ export function createOutboxSender({
     const [change] = await readDueRows({ priority: PRIORITIES.change, limit: 1 });
     if (change) return change;
     const [newest] = await readDuePositionRows({ limit: 1, isNewestFirst: true });
-    return newest?.sequence > newestSentSequence ? newest : null;
+    return newest && newest.sequence > newestSentSequence ? newest : null;
   }
 
   async function sendUrgentRows() {

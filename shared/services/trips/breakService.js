@@ -43,8 +43,9 @@ export function createBreakService({
   async function endBreakOnDeparture(position) {
     const { tripId, memberId, recordedAt } = position;
     const trip = trips.getTrip(tripId);
-    const isOnBreak = trip !== undefined && findMember(trip, memberId).breakEndsAt > recordedAt;
-    if (!isOnBreak) return;
+    if (!trip) return;
+    const { breakEndsAt } = findMember(trip, memberId);
+    if (breakEndsAt === null || breakEndsAt <= recordedAt) return;
     departure = reduceDeparture(departure, position);
     const isMotionless = alerts.findOpenAlert({ tripId, memberId, type: 'no_movement' });
     if (departure.hasDeparted && !isMotionless) {

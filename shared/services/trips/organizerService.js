@@ -1,5 +1,9 @@
 import pick from 'lodash/pick.js';
 
+import {
+  INITIAL_MEMBER_FIELDS,
+  INITIAL_TRIP_FIELDS,
+} from '../../../functions/contract/initialFields.js';
 import { createJoinCode } from '../../../functions/contract/joinCode.js';
 import { tripSettingsSchema } from '../../../functions/contract/schemas.js';
 import { createOutboxRow, createTripRow } from '../../data/outboxRows.js';
@@ -11,22 +15,6 @@ import { updateMember } from '../../domain/trip.js';
 import { hasValidTimes, summarizeRoute } from '../../domain/tripMerge.js';
 import { createTripRecord } from '../../domain/tripRecord.js';
 import { explainRequestError } from './refusalMessages.js';
-
-const NEW_TRIP = {
-  state: 'draft',
-  startedAt: null,
-  endedAt: null,
-  groupBreak: null,
-  sharedUntil: null,
-  revision: 0,
-};
-const NEW_ORGANIZER = {
-  role: 'organizer',
-  leftAt: null,
-  isRemoved: false,
-  breakEndsAt: null,
-  revision: 0,
-};
 
 /** What an organizer does to a trip. All but `removeMember` work offline. */
 export function createOrganizerService(dependencies) {
@@ -49,10 +37,10 @@ export function createOrganizerService(dependencies) {
     const { memberId } = member;
     const tripId = random.createUuid();
     const joinCode = createJoinCode(random.getRandomBytes);
-    const document = { ...NEW_TRIP, ...tripSettings, joinCode, organizerId: memberId };
+    const document = { ...INITIAL_TRIP_FIELDS, ...tripSettings, joinCode, organizerId: memberId };
     const trip = {
       ...createTripRecord({ id: tripId, document, memberId }),
-      members: [{ ...NEW_ORGANIZER, ...member, joinedAt: clock.now() }],
+      members: [{ ...INITIAL_MEMBER_FIELDS, ...member, role: 'organizer', joinedAt: clock.now() }],
     };
     const data = { tripId, joinCode, settings: tripSettings, member };
     const { changes, rows, saveRelated } = prepareRouteChange(trip, route ?? undefined);

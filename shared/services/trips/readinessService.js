@@ -30,7 +30,7 @@ export function createReadinessService({
       isForegroundOnly: isForegroundOnly(deviceState.location),
     };
     // Leaving drops an unsent document, so one from before a rejoin may not be on the server.
-    if (previous?.checkedAt >= joinedAt && isMatch(previous, checks)) return {};
+    if (previous && previous.checkedAt >= joinedAt && isMatch(previous, checks)) return {};
     const revision = (previous?.revision ?? 0) + 1;
     const checkedAt = Math.max(clock.now(), joinedAt);
     return mergeReadiness(trip, [{ memberId, ...checks, checkedAt, revision }]);
