@@ -17,7 +17,7 @@ export function AcknowledgeButton({ alert, accessibilityHint }) {
         isLoading={acknowledgeAction.isPending}
         onPress={acknowledgeAction.run}
       />
-      <FieldError message={acknowledgeAction.error && getUserMessage(acknowledgeAction.error)} />
+      <FieldError message={getUserMessage(acknowledgeAction.error)} />
     </>
   );
 }

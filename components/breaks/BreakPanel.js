@@ -51,7 +51,7 @@ export function BreakPanel({ isOrganizer, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <FieldError message={startAction.error && getUserMessage(startAction.error)} />
+          <FieldError message={getUserMessage(startAction.error)} />
           <Button
             label={`Start break until ${formatTimeOrDateTime(endsAt, now)}`}
             isLoading={startAction.isPending}

@@ -50,7 +50,7 @@ export function NewLinkForm({ trip }) {
         isLoading={creation.isPending}
         onPress={creation.run}
       />
-      <FieldError message={creation.error && getUserMessage(creation.error)} />
+      <FieldError message={getUserMessage(creation.error)} />
     </Card>
   );
 }

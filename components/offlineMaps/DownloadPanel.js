@@ -23,7 +23,7 @@ export function DownloadPanel({ isVisible, onSubmit, onClose }) {
         label="Link to an MBTiles file"
         placeholder="https://"
         hint="Maps can be large, so use Wi-Fi if you can."
-        error={submission.error && getUserMessage(submission.error)}
+        error={getUserMessage(submission.error)}
         value={link}
         onChangeText={setLink}
         onSubmitEditing={() => submission.run()}

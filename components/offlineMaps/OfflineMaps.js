@@ -47,7 +47,7 @@ export function OfflineMaps({ onBack }) {
 
   const footer = (
     <>
-      <FieldError message={error && getUserMessage(error)} />
+      <FieldError message={getUserMessage(error)} />
       <ButtonRow>
         <Button
           icon="file-import-outline"

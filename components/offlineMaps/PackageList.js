@@ -58,7 +58,7 @@ export function PackageList({ onUnlock }) {
           confirmLabel="Delete map"
           isDestructive
           isPending={deletion.isPending}
-          error={deletion.error && getUserMessage(deletion.error)}
+          error={getUserMessage(deletion.error)}
           onConfirm={deletion.run}
           onCancel={cancelDeletion}
         />

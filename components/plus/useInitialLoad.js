@@ -12,5 +12,5 @@ export function useInitialLoad(load) {
     handleMount();
   }, []);
 
-  return { reload: run, errorMessage: error && getUserMessage(error) };
+  return { reload: run, errorMessage: getUserMessage(error) };
 }

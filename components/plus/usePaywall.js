@@ -36,6 +36,6 @@ export function usePaywall() {
     isBuying: purchase.isPending,
     restorePurchase,
     isRestoring: restore.isPending,
-    storeErrorMessage: storeError && getUserMessage(storeError),
+    storeErrorMessage: getUserMessage(storeError),
   };
 }

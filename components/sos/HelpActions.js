@@ -45,8 +45,8 @@ export function HelpActions({ memberLabel, position, onOpen }) {
           style={styles.button}
         />
       </ButtonRow>
-      <FieldError message={callAction.error && getUserMessage(callAction.error)} />
-      <FieldError message={smsAction.error && getUserMessage(smsAction.error)} />
+      <FieldError message={getUserMessage(callAction.error)} />
+      <FieldError message={getUserMessage(smsAction.error)} />
     </View>
   );
 }

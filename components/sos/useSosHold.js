@@ -20,7 +20,7 @@ export function useSosHold({ onRaise } = {}) {
 
   return {
     ...hold,
-    errorMessage: raiseAction.error && getUserMessage(raiseAction.error),
+    errorMessage: getUserMessage(raiseAction.error),
     clearError: raiseAction.clearError,
   };
 }

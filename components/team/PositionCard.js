@@ -44,7 +44,7 @@ export function PositionCard({ position, isLarge = false, children }) {
               This position is old
             </Text>
           )}
-          <FieldError message={copyAction.error && getUserMessage(copyAction.error)} />
+          <FieldError message={getUserMessage(copyAction.error)} />
         </View>
         <IconButton
           icon={isCopied ? 'check' : 'content-copy'}
