@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useNow } from '../../global/useNow.js';
-import { getAlertTitle } from '../../shared/domain/alerts/alertText.js';
+import { getAlertTitle, getMemberLabel } from '../../shared/domain/alerts/alertText.js';
 import { pickFix } from '../../shared/domain/fixes.js';
 import { MapView } from './MapView.js';
 
@@ -17,7 +17,7 @@ function toMapAlert(alert, members) {
   const { id, memberId, type, lat, lon, raisedAt, resolvedAt } = alert;
   const member = members.find((candidate) => candidate.memberId === memberId);
   const title = getAlertTitle(alert, {
-    memberLabel: member?.label ?? 'A teammate',
+    memberLabel: getMemberLabel({ members }, memberId),
     isOwn: Boolean(member?.isSelf),
   });
   return { id, memberId, type, lat, lon, raisedAt, resolvedAt, title };

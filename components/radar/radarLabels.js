@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy.js';
 
 import { formatAge, formatDistance } from '../../shared/domain/format.js';
 import { shortenLabel } from '../../shared/domain/memberLabel.js';
+import { joinDetails } from '../trips/tripText.js';
 
 const MAX_NAME_LENGTH = 11;
 const NARROW_CHARACTER_WIDTH = 7.5;
@@ -13,14 +14,12 @@ const FIRST_WIDE_CODE_POINT = 0x2600;
 /** Names the most urgent of `targets`, and says what their marker's position alone would hide. */
 export function getClusterLabel([target, ...otherTargets], { rangeM, units, now }) {
   const name = shortenLabel(target.label, MAX_NAME_LENGTH);
-  return [
+  return joinDetails(
     otherTargets.length > 0 ? `${name} +${otherTargets.length}` : name,
     target.status === 'sos' && 'SOS',
     target.distanceM > rangeM && formatDistance(target.distanceM, units),
     !target.isFresh && formatAge(now - target.position.recordedAt),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 /** React Native cannot measure text before it is laid out, so this errs on the wide side. */

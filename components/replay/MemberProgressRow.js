@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServiceState } from '../../global/servicesContext.js';
 import { spacing } from '../../global/theme.js';
-import { formatDistance, getInitials } from '../../shared/domain/format.js';
+import { formatDistance } from '../../shared/domain/format.js';
 import { getMemberFrame } from '../../shared/domain/plus/replay.js';
+import { MemberAvatar } from '../team/MemberAvatar.js';
 import { STATUS_BADGES } from '../team/teamText.js';
-import { Avatar } from '../ui/Avatar.js';
 import { Badge } from '../ui/Badge.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 import { Text } from '../ui/Text.js';
@@ -19,7 +19,7 @@ export function MemberProgressRow({ member, track, route, timeMs, onSelect }) {
 
   return (
     <Touchable onPress={() => onSelect(track)} style={styles.row}>
-      <Avatar initials={getInitials(member.label)} color={member.color} isHollow={!isFresh} />
+      <MemberAvatar label={member.label} color={member.color} isFresh={isFresh} />
       <View style={styles.body}>
         <View style={styles.texts}>
           <Text variant="label" style={styles.name}>

@@ -5,6 +5,7 @@ import { useNow } from '../../global/useNow.js';
 import { formatAge, formatTime } from '../../shared/domain/format.js';
 import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { ShareLinkNotice } from '../tripDetail/ShareLinkNotice.js';
+import { joinDetails } from '../trips/tripText.js';
 import { Badge } from '../ui/Badge.js';
 import { Card } from '../ui/Card.js';
 import { ListRow } from '../ui/ListRow.js';
@@ -25,12 +26,10 @@ export function OwnStatusSection({ trip, self, onSelectMember, onOpenTrip }) {
   const isSharing = useIsSharing(trip, self);
   const { finishAt, sunsetAt, isFinishAfterSunset } = useFinishEstimate(trip, self);
 
-  const daylightText = [
+  const daylightText = joinDetails(
     finishAt !== null && `Finish about ${formatTimeOrDateTime(finishAt, now)}`,
     sunsetAt !== null && `Sunset ${formatTime(sunsetAt)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 
   return (
     <Section title="You" style={styles.section}>

@@ -3,14 +3,12 @@ import groupBy from 'lodash/groupBy.js';
 
 import { HOUR_MS } from '../../functions/contract/time.js';
 import { getAlertTitle } from '../../shared/domain/alerts/alertText.js';
+import { TRACK_ALERT_TYPES } from '../../shared/domain/alerts/track.js';
 import { formatCount, formatDateTime } from '../../shared/domain/format.js';
 import { formatReadinessKeys } from '../members/memberStatus.js';
 
 /** A start this long before `plannedStart` may be a mistake, and cannot be undone. */
 const EARLY_START_MS = 3 * HOUR_MS;
-
-// A member with a lost_contact alert is listed with the stale positions.
-const POSITION_ALERT_TYPES = ['no_movement', 'route_deviation'];
 
 function formatNames(statuses) {
   return statuses.map(({ member, isSelf }) => (isSelf ? 'You' : member.label)).join(', ');
@@ -75,9 +73,10 @@ export function getLeaveWarning(statuses) {
 
 export function getEndWarnings({ statuses, isOffline }) {
   const staleStatuses = statuses.filter(({ isSelf, contact }) => !isSelf && !contact?.isSharing);
+  // A member with a lost_contact alert is listed with the stale positions.
   const alertTitles = statuses.flatMap(({ member, isSelf, alerts }) =>
     alerts
-      .filter(({ type }) => POSITION_ALERT_TYPES.includes(type))
+      .filter(({ type }) => TRACK_ALERT_TYPES.includes(type))
       .map((alert) => getAlertTitle(alert, { memberLabel: member.label, isOwn: isSelf })),
   );
 

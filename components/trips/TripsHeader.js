@@ -17,7 +17,7 @@ function getSummary(activeCount) {
 
 /** `children` are the header's buttons. */
 export function TripsHeader({ children }) {
-  const displayName = useServiceState('settings', (state) => state.profile?.displayName);
+  const displayName = useServiceState('settings', (state) => state.profile?.displayName ?? '');
   const activeCount = useTrackableTrips().length;
   const isShort = useIsShort();
   const isWide = useIsWide();
@@ -29,7 +29,7 @@ export function TripsHeader({ children }) {
         <View style={isWide && styles.greeting}>
           <Text
             role="heading"
-            variant={displayName?.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
+            variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
             color="onBrand"
             numberOfLines={isShort ? 1 : 2}
             maxFontSizeMultiplier={sizes.maxChromeFontScale}

@@ -1,8 +1,8 @@
 import { getYear } from 'date-fns/getYear';
-import { isSameDay } from 'date-fns/isSameDay';
 import { isSameYear } from 'date-fns/isSameYear';
 
-import { formatDate, formatDateTime, formatTime } from '../../shared/domain/format.js';
+import { formatDate, formatDateTime } from '../../shared/domain/format.js';
+import { formatTimeOrDateTime } from '../../shared/domain/timeOfDay.js';
 import { isPastTrip } from '../../shared/domain/trip.js';
 
 const BADGES_BY_STATE = {
@@ -26,7 +26,7 @@ export function formatTripTime(trip, now) {
   const { startedAt, plannedStart } = trip;
   if (isPastTrip(trip)) return formatPastDate(startedAt ?? plannedStart, now);
   if (startedAt === null) return formatDateTime(plannedStart);
-  return `Started ${isSameDay(startedAt, now) ? formatTime(startedAt) : formatDateTime(startedAt)}`;
+  return `Started ${formatTimeOrDateTime(startedAt, now)}`;
 }
 
 export function joinDetails(...details) {
