@@ -8,7 +8,6 @@ const ES_MODULE_PACKAGES = [
   'get-port',
   'p-limit',
   'p-timeout',
-  'p-wait-for',
   'suncalc',
   'yocto-queue',
 ];

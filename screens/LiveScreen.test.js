@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { createPoint } from '../tests/support/geoFixtures.js';
+import { getMapMessages } from '../tests/support/mapBridge.js';
 import { renderApp } from '../tests/support/renderApp.js';
 
 jest.useFakeTimers();
@@ -99,7 +100,7 @@ describe('pressing a row', () => {
 
     fireEvent.press(getTeamRow('Ben'));
 
-    const message = screen.getByTestId('map').props.receivedMessages.at(-1);
+    const message = getMapMessages().at(-1);
     expect(message.changes.focus).toMatchObject(createPoint({ eastM: 300 }));
   });
 

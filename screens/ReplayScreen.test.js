@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '../functions/contract/time.js';
 import { createGroup } from '../tests/support/createGroup.js';
 import { flushPromises } from '../tests/support/flushPromises.js';
 import { createPoint, START_MS } from '../tests/support/geoFixtures.js';
+import { getMapMessages } from '../tests/support/mapBridge.js';
 import { renderApp } from '../tests/support/renderApp.js';
 import { pressButton, pressByRole, runInAct } from '../tests/support/screenActions.js';
 import { unlockPlus } from '../tests/support/unlockPlus.js';
@@ -35,7 +36,7 @@ async function openReplay(platformOverrides) {
 }
 
 function getLastMapChanges() {
-  return screen.getByTestId('map').props.receivedMessages.at(-1).changes;
+  return getMapMessages().at(-1).changes;
 }
 
 test('opens on the first positions instead of an empty map', async () => {

@@ -150,7 +150,7 @@ test('distinguishes places of the same name and region by their coordinates', as
   await renderModal();
   await pressButton('Search');
 
-  await fillField('Town or coordinates', 'San Jose Philippines');
+  fillField('Town or coordinates', 'San Jose Philippines');
 
   expect(await screen.findByText('Philippines · 12.35, 121.07')).toBeOnTheScreen();
 });
@@ -159,7 +159,7 @@ test('says that place names are in Latin letters', async () => {
   await renderModal();
   await pressButton('Search');
 
-  await fillField('Town or coordinates', 'Москва');
+  fillField('Town or coordinates', 'Москва');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/listed in Latin letters/);
 });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { MINUTE_MS, SECOND_MS } from '../../functions/contract/time.js';
 import { createGroup } from '../../tests/support/createGroup.js';
+import { getMapMessages } from '../../tests/support/mapBridge.js';
 import { renderApp } from '../../tests/support/renderApp.js';
 import { pressButton, runInAct } from '../../tests/support/screenActions.js';
 
@@ -110,7 +111,7 @@ test('puts no pin on the map when it was raised without a fix', async () => {
 
   await pressButton('Show on map');
 
-  const [message] = screen.getByTestId('map').props.receivedMessages;
+  const [message] = getMapMessages();
   expect(message.changes).toMatchObject({ alerts: [], focus: null });
 });
 

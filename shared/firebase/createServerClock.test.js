@@ -1,4 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '../../functions/contract/time.js';
+import { createKeyValueStore } from '../../tests/support/createKeyValueStore.js';
 import { createServerClock } from './createServerClock.js';
 import { createServerTimeSampler } from './serverTimeSampler.js';
 
@@ -19,11 +20,7 @@ function completeRequest({ serverTimeMs, roundTripMs = 0 }) {
 beforeEach(() => {
   jest.useFakeTimers({ now: NOON });
   sampler = createServerTimeSampler();
-  const items = new Map();
-  storage = {
-    getItemSync: (key) => items.get(key) ?? null,
-    setItemSync: (key, text) => items.set(key, text),
-  };
+  storage = createKeyValueStore();
 });
 
 afterEach(() => {

@@ -43,7 +43,7 @@ test('does not attach a heart rate older than 3 minutes', async () => {
   expect(ana.getNewestPosition(ben).heartRate).toBeNull();
 });
 
-test('an out-of-range heart rate does not cost the position', async () => {
+test('an out-of-range heart rate does not invalidate the position', async () => {
   ben.health.setHeartRate({ beatsPerMinute: 0, measuredAt: clock.now() });
   await ben.services.health.setEnabled(true);
 

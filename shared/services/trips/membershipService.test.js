@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../../functions/contract/time.js';
 import { createGroup, createTripSettings } from '../../../tests/support/createGroup.js';
-import { createPhone } from '../../../tests/support/createPhone.js';
+import { createSinglePhone } from '../../../tests/support/createSinglePhone.js';
 import { flushPromises } from '../../../tests/support/flushPromises.js';
 import { getCurrentMembers, getPendingAction } from '../../domain/trip.js';
 
@@ -12,8 +12,7 @@ beforeEach(async () => {
   ({ clock, server, tripId, joinCode, simulate } = group);
 });
 
-const addPhone = (displayName) =>
-  createPhone({ clock, backend: server.createBackend(), displayName });
+const addPhone = (displayName) => createSinglePhone({ group: { clock, server }, displayName });
 const getLabels = () =>
   getCurrentMembers(ana.services.trips.getTrip(tripId)).map(({ label }) => label);
 

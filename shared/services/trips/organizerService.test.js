@@ -67,7 +67,7 @@ test('a start and an end made offline reach the server with the times of the tap
   });
 });
 
-test('a start tapped while the clock ran fast is accepted once the clock is right', async () => {
+test('a start tapped while the clock was ahead is accepted once the clock is corrected', async () => {
   const fastClock = createFakeClock(START_MS + HOUR_MS);
   const group = await createGroup({
     names: ['Ana'],
