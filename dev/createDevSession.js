@@ -43,8 +43,7 @@ export function createDevSession({ adapters, platform, emulators, authPersistenc
   });
 
   function getOwnPoint() {
-    const { profile } = services.settings.store.getState();
-    const newestPosition = services.positions.store.getState().newestByMemberId[profile?.memberId];
+    const newestPosition = services.positions.getNewestPosition(services.settings.getMemberId());
     return hasRealSensors ? newestPosition : device.location.store.getState().lastFix;
   }
 

@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { isOpenSos } from '../../shared/domain/alertDetails.js';
 import { isPastTrip } from '../../shared/domain/trip.js';
 import { waitUntilConfirmed } from '../simulation/sampleTrip.js';
 import { ConnectionChoice } from './ConnectionChoice.js';
@@ -17,9 +18,7 @@ export function HikerControls({ hiker, nearbyRangeM, onLeft }) {
   if (isPastTrip(trip)) return null;
 
   const isOwn = (alert) => alert.memberId === hiker.memberId;
-  const ownSos = alerts.find(
-    (alert) => isOwn(alert) && alert.type === 'sos' && alert.state !== 'resolved',
-  );
+  const ownSos = alerts.find((alert) => isOwn(alert) && isOpenSos(alert));
   const teammateAlerts = alerts.filter((alert) => !isOwn(alert) && alert.state === 'active');
 
   function acknowledgeAlerts() {

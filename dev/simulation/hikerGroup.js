@@ -91,7 +91,6 @@ export function createHikerGroup({ emulators, authPersistence, storage, clock, n
   return {
     store,
     removeHiker,
-    getHiker: (name) => store.getState().hikers.find(({ profile }) => profile.displayName === name),
 
     addTeammate: ({ joinCode, walkedM }) =>
       addHiker(walkedM, ({ membership }) => membership.joinTrip(joinCode)),

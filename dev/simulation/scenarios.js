@@ -1,4 +1,3 @@
-import { isPastTrip } from '../../shared/domain/trip.js';
 import { SAMPLE_TRAILHEAD } from './sampleRoute.js';
 import { createSampleTrip, waitUntilConfirmed } from './sampleTrip.js';
 
@@ -16,8 +15,7 @@ export function createScenarios({ services, walker, hikers, hasRealSensors }) {
   }
 
   function addHiker() {
-    const trips = Object.values(services.trips.store.getState().tripsById);
-    const trip = services.trips.getCurrentTrip() ?? trips.findLast((other) => !isPastTrip(other));
+    const trip = services.trips.getCurrentTrip() ?? services.trips.listOpenTrips().at(-1);
     if (!trip) throw new Error('This phone has no draft or active trip for a hiker to join');
     return hikers.addTeammate({
       joinCode: trip.joinCode,

@@ -4,7 +4,7 @@ export function createFakeReceipt({ purchaseId, kind, expiresAt }) {
   return `fake-store:${purchaseId}:${kind}:${expiresAt ?? ''}`;
 }
 
-/** The `verifyPurchase` of the emulated functions. It believes any receipt in the fake's format. */
+/** The `verifyPurchase` of the emulated functions. It accepts any receipt in the fake's format. */
 export async function verifyFakeReceipt(receipt) {
   const match = RECEIPT_PATTERN.exec(receipt);
   if (!match) {

@@ -115,8 +115,6 @@ export function createFaultyBackend(backend) {
     setIsReachable: (isReachable) => store.setState({ isReachable }),
     /** Silences the listeners until the next `reconnect`, while requests still succeed. */
     killStream: () => store.setState({ isStreamDead: true }),
-    /** Delays each request by `latencyMs` of real time. */
-    setLatencyMs: (latencyMs) => store.setState({ latencyMs }),
     /** Refuses each batch that holds a write for which `predicate(write)` is true. Null resets. */
     setWriteRefusal(predicate) {
       shouldRefuseWrite = predicate;

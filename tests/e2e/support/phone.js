@@ -109,7 +109,6 @@ export async function createPhone({
         accuracyM,
         timestamp: getClockTime(),
       }),
-    getNotifications: () => evaluate(({ notifications }) => notifications.history),
     /** Resolves to an onboarded fresh install that shares only this phone's store account. */
     async reinstallApp() {
       const storeAccount = await evaluate(({ billing }) => billing.store.getState());
