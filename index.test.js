@@ -84,6 +84,7 @@ test('a fresh install reaches Onboarding', async () => {
   const view = render(<RootComponent />);
 
   expect(await view.findByLabelText('Your name')).toBeTruthy();
+  view.unmount();
 });
 
 test('stores a fix delivered to the background task with no component mounted', async () => {

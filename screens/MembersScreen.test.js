@@ -26,7 +26,7 @@ test('does not call a teammate without background location ready', async () => {
   await runInAct(ben.services.device.refreshStatus);
 
   expect(screen.getByText('Needs background location')).toBeOnTheScreen();
-  expect(screen.getAllByText('Ready')).toHaveLength(1);
+  expect(screen.getByText('Not ready')).toBeOnTheScreen();
 });
 
 test('lists a member who is not ready first', async () => {

@@ -14,6 +14,7 @@ function getBadge({ alerts, contact, isReady, readinessRatio }) {
   if (contact) return { label: 'No update', tone: 'warning' };
   if (readinessRatio === null) return { label: 'Not checked', tone: 'neutral' };
   if (isReady) return { label: 'Ready', tone: 'success' };
+  if (readinessRatio === 1) return { label: 'Not ready', tone: 'warning' };
   return { label: `${formatPercent(readinessRatio)} ready`, tone: 'warning' };
 }
 

@@ -26,6 +26,4 @@ globalThis.Buffer = NodeBuffer;
 
 // Jest's default window is 750 dp wide, which the app lays out as a tablet.
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
-beforeEach(() => {
-  act(() => Dimensions.set({ window: PHONE_WINDOW }));
-});
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW }));
