@@ -1,8 +1,7 @@
 // Runs a command with the addresses of fresh emulators in its environment, then stops them.
 import { execa } from 'execa';
 
-import { createInterruptSignal } from './createInterruptSignal.js';
-import { startEmulators } from './startEmulators.js';
+import { runWithEmulators } from './runWithEmulators.js';
 
 const [command, ...commandArguments] = process.argv.slice(2);
 if (!command) {
@@ -10,11 +9,9 @@ if (!command) {
   process.exit(2);
 }
 
-const signal = createInterruptSignal();
-const emulators = await startEmulators({ signal });
-try {
+await runWithEmulators(async ({ signal }) => {
   const { exitCode, failed, shortMessage } = await execa(command, commandArguments, {
-    env: { ...emulators.environment, EXPO_UNSTABLE_HEADLESS: '1' },
+    env: { EXPO_UNSTABLE_HEADLESS: '1' },
     stdio: 'inherit',
     preferLocal: true,
     cancelSignal: signal,
@@ -24,6 +21,4 @@ try {
     console.error(shortMessage);
     process.exitCode = exitCode || 1;
   }
-} finally {
-  await emulators.stop();
-}
+});
